@@ -1,0 +1,119 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const { readdirSync } = require('node:fs');
+const { configs: typescriptConfigs } = require('typescript-eslint');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+
+/** Lets `layer` import only itself and `allowedLayers` from src/. */
+function restrictLayer(layer, allowedLayers, message) {
+  const except = [...new Set([layer, ...allowedLayers])];
+  return { target: `src/${layer}`, from: 'src', except, message };
+}
+
+const SHARED_LAYERS = ['components', 'hooks', 'services', 'formatting', 'platform', 'domain'];
+
+const IMPORT_ZONES = [
+  restrictLayer('domain', [], 'Domain rules are pure. Pass the value in as a parameter.'),
+  restrictLayer('database', ['domain'], 'Move logic above SQL to services/.'),
+  restrictLayer('formatting', ['domain'], 'Pass the value to format as a parameter.'),
+  restrictLayer('platform', ['database', 'domain'], 'Move app logic to services/.'),
+  restrictLayer('services', ['database', 'platform', 'domain'], 'Return a plain record instead.'),
+  restrictLayer('hooks', SHARED_LAYERS, 'Call a function in services/.'),
+  restrictLayer('components', SHARED_LAYERS, 'Call a function in services/.'),
+  ...readdirSync('src/features').map((feature) =>
+    restrictLayer(
+      `features/${feature}`,
+      SHARED_LAYERS,
+      'Call a function in services/, or move shared code to components/ or hooks/.',
+    ),
+  ),
+  restrictLayer('app', ['features', 'components'], 'A route re-exports one screen of features/.'),
+  {
+    target: ['src/*', 'src/!(platform)/**'],
+    from: 'src/platform/phone',
+    message: 'Only index.tsx imports phone implementations. Call useDependencies().',
+  },
+  {
+    target: ['src', 'index.tsx'],
+    from: ['dev', 'test', 'scripts'],
+    message: 'Phone code imports no tooling. Hand a stand-in in from dev/index.tsx.',
+  },
+];
+
+const MISSING_IN_HERMES = 'Hermes lacks this API on at least one platform.';
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'localStorage'];
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'coverage']),
+  expoConfig,
+  {
+    rules: {
+      curly: ['error', 'multi-line'],
+      'no-nested-ternary': 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'never' }],
+    },
+  },
+  {
+    name: 'source',
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescriptConfigs.strictTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+    },
+  },
+  {
+    name: 'phone code',
+    files: ['src/**', 'index.tsx'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+      'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        {
+          checkGlobalObject: true,
+          globalObjects: ['global'],
+          globals: [
+            ...NETWORK_GLOBALS.map((name) => ({ name, message: 'The app uses no network.' })),
+            ...BROWSER_GLOBALS.map((name) => ({ name, message: 'Browser code belongs in dev/.' })),
+            { name: 'Temporal', message: `${MISSING_IN_HERMES} Use domain/local-date-time.` },
+          ],
+        },
+      ],
+      'no-restricted-imports': [
+        'error',
+        { name: 'expo/fetch', message: 'The app uses no network.' },
+        { name: 'date-fns', message: 'Metro bundles the whole index. Import date-fns/<function>.' },
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message: 'Metro bundles the whole index. Import lucide-react-native/icons/<name>.',
+        },
+      ],
+      'no-restricted-properties': [
+        'error',
+        { property: 'downloadFileAsync', message: 'The app uses no network.' },
+        { property: 'toSorted', message: `${MISSING_IN_HERMES} Use [...array].sort().` },
+        { property: 'formatRange', message: MISSING_IN_HERMES },
+        { property: 'formatToParts', message: MISSING_IN_HERMES },
+        { object: 'Intl', property: 'PluralRules', message: MISSING_IN_HERMES },
+        { object: 'Intl', property: 'RelativeTimeFormat', message: MISSING_IN_HERMES },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message: MISSING_IN_HERMES },
+        {
+          selector: 'Property[key.name="hour12"]',
+          message: 'Android can print "24:30". Use hourCycle.',
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,63 @@
+// Aggregates over the entries table. Each query reads only the entries_by_week index.
+import type { LocalDateTime, TimeRange } from '../domain/local-date-time';
+import type { Stat } from '../domain/stat';
+import type { Database } from './database';
+
+/** Sums one stat's entries in each of `ranges`, which must lie inside the week. */
+export function listRangeTotals<Range extends TimeRange>(
+  database: Database,
+  weekId: number,
+  statId: number,
+  ranges: Range[],
+): (Range & { totalCents: number })[] {
+  const rows = database.getAll<{ totalCents: number | null }>(
+    `SELECT (
+       SELECT sum(amount_cents) FROM entries
+       WHERE week_id = ? AND stat_id = ?
+         AND at >= ranges.value ->> 'startsAt' AND at < ranges.value ->> 'endsAt'
+     ) AS totalCents
+     FROM json_each(?) AS ranges ORDER BY ranges.key`,
+    [weekId, statId, JSON.stringify(ranges)],
+  );
+  return ranges.map((range, index) => ({ ...range, totalCents: rows[index]?.totalCents ?? 0 }));
+}
+
+/** Sums one stat's entries from the week's start up to and including `through`. */
+export function sumEntriesThrough(
+  database: Database,
+  weekId: number,
+  statId: number,
+  through: LocalDateTime,
+): number {
+  const [row] = database.getAll<{ totalCents: number | null }>(
+    `SELECT sum(amount_cents) AS totalCents FROM entries
+     WHERE week_id = ? AND stat_id = ? AND at <= ?`,
+    [weekId, statId, through],
+  );
+  return row?.totalCents ?? 0;
+}
+
+export function findLatestEntryAt(
+  database: Database,
+  weekId: number,
+  statId: number,
+): LocalDateTime | null {
+  const [row] = database.getAll<{ at: LocalDateTime | null }>(
+    'SELECT max(at) AS at FROM entries WHERE week_id = ? AND stat_id = ?',
+    [weekId, statId],
+  );
+  return row?.at ?? null;
+}
+
+export function hasWeekEntries(database: Database, weekId: number): boolean {
+  return database.getAll('SELECT 1 FROM entries WHERE week_id = ? LIMIT 1', [weekId]).length > 0;
+}
+
+export function hasStatEntries(database: Database, stat: Stat): boolean {
+  const rows = database.getAll(
+    `SELECT 1 FROM entries
+     WHERE week_id IN (SELECT id FROM weeks WHERE project_id = ?) AND stat_id = ? LIMIT 1`,
+    [stat.projectId, stat.id],
+  );
+  return rows.length > 0;
+}

@@ -1,0 +1,20 @@
+import type { Database, SqlValue } from './database';
+
+const CHUNK_ROW_COUNT = 5_000;
+
+/**
+ * Inserts `rows`, each in the order of `columns`. expo-sqlite prepares a statement per call, so a
+ * chunk is bound as one JSON array. `table` and `columns` are identifiers, never user input.
+ */
+export function insertRows(
+  database: Database,
+  table: string,
+  columns: string[],
+  rows: SqlValue[][],
+): void {
+  const values = columns.map((_, index) => `value ->> ${index}`);
+  const sql = `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`;
+  for (let offset = 0; offset < rows.length; offset += CHUNK_ROW_COUNT) {
+    database.run(sql, [JSON.stringify(rows.slice(offset, offset + CHUNK_ROW_COUNT))]);
+  }
+}

@@ -1,0 +1,21 @@
+export const QUOTA_KINDS = ['minimum', 'maximum'] as const;
+export type QuotaKind = (typeof QUOTA_KINDS)[number];
+
+export interface StatQuota {
+  statId: number;
+  quotaCents: number | null;
+}
+
+export type QuotaResult = 'hit' | 'missed';
+
+/** Returns null when there is nothing to judge: no quota, or a minimum of zero. */
+export function getQuotaResult(
+  totalCents: number,
+  quotaCents: number | null,
+  quotaKind: QuotaKind,
+): QuotaResult | null {
+  if (quotaCents === null) return null;
+  if (quotaKind === 'maximum') return totalCents <= quotaCents ? 'hit' : 'missed';
+  if (quotaCents === 0) return null;
+  return totalCents >= quotaCents ? 'hit' : 'missed';
+}

@@ -1,0 +1,55 @@
+import {
+  addDays,
+  countCalendarDays,
+  getWeekday,
+  isInRange,
+  type LocalDateTime,
+  type TimeRange,
+  type Weekday,
+} from './local-date-time';
+import type { WeekSchedule } from './week';
+
+/** One business day. Its weekday is that of the date it starts on. */
+export interface Slot extends TimeRange {
+  weekday: Weekday;
+  isWorking: boolean;
+}
+
+/** A slot with the sum of one stat's entries in it. */
+export interface SlotTotal extends Slot {
+  totalCents: number;
+}
+
+/**
+ * Returns one slot per date. Boundaries are counted back from the week's end, so the first slot of
+ * a transition week absorbs the change of hour. If every slot is a weekend slot, all are working.
+ */
+export function listSlots(week: WeekSchedule): Slot[] {
+  const slots: Slot[] = [];
+  let startsAt = week.startsAt;
+  for (let laterSlotCount = countCalendarDays(week) - 1; laterSlotCount >= 0; laterSlotCount--) {
+    const endsAt = addDays(week.endsAt, -laterSlotCount);
+    const weekday = getWeekday(startsAt);
+    slots.push({ startsAt, endsAt, weekday, isWorking: !week.weekendDays.includes(weekday) });
+    startsAt = endsAt;
+  }
+  if (countWorkingSlots(slots) > 0) return slots;
+  return slots.map((slot) => ({ ...slot, isWorking: true }));
+}
+
+export function findSlot<T extends Slot>(slots: T[], dateTime: LocalDateTime): T | undefined {
+  return slots.find((slot) => isInRange(dateTime, slot));
+}
+
+export function countWorkingSlots(slots: Slot[]): number {
+  return slots.filter((slot) => slot.isWorking).length;
+}
+
+/** Returns the finished slots and the current one. */
+export function listStartedSlots<T extends Slot>(slots: T[], now: LocalDateTime): T[] {
+  return slots.filter((slot) => slot.startsAt <= now);
+}
+
+export function sumSlotTotals(slotTotals: SlotTotal[]): number {
+  return slotTotals.reduce((totalCents, slot) => totalCents + slot.totalCents, 0);
+}

@@ -1,0 +1,54 @@
+import {
+  addDays,
+  countCalendarDays,
+  DAYS_PER_WEEK,
+  getWeekday,
+  setHour,
+  type LocalDateTime,
+  type TimeRange,
+  type Weekday,
+} from './local-date-time';
+import type { WeekStart } from './project';
+
+export interface WeekSchedule extends TimeRange {
+  /** Copied from the project, so that later changes leave past pace lines as they were. */
+  weekendDays: Weekday[];
+}
+
+/** Invariant: the weeks of a project are contiguous. */
+export interface Week extends WeekSchedule {
+  id: number;
+  projectId: number;
+  setupDone: boolean;
+}
+
+/** Returns the seven-day range that contains `dateTime`. */
+export function calculateWeekRange(weekStart: WeekStart, dateTime: LocalDateTime): TimeRange {
+  const daysSinceStart = countDaysBetweenWeekdays(weekStart.weekStartDay, getWeekday(dateTime));
+  const boundary = setHour(addDays(dateTime, -daysSinceStart), weekStart.weekStartHour);
+  if (dateTime < boundary) return calculatePreviousWeekRange(boundary);
+  return calculateNextWeekRange(weekStart, boundary);
+}
+
+/**
+ * Returns the range from `startsAt` to the next date with the start weekday, 1 to 7 dates later.
+ * After a change of `weekStart`, this is the transition week.
+ */
+export function calculateNextWeekRange(weekStart: WeekStart, startsAt: LocalDateTime): TimeRange {
+  const daysToStart = countDaysBetweenWeekdays(getWeekday(startsAt), weekStart.weekStartDay);
+  const dayCount = daysToStart === 0 ? DAYS_PER_WEEK : daysToStart;
+  return { startsAt, endsAt: setHour(addDays(startsAt, dayCount), weekStart.weekStartHour) };
+}
+
+export function calculatePreviousWeekRange(endsAt: LocalDateTime): TimeRange {
+  return { startsAt: addDays(endsAt, -DAYS_PER_WEEK), endsAt };
+}
+
+/** False for a transition week with fewer than seven slots. */
+export function isFullWeek(range: TimeRange): boolean {
+  return countCalendarDays(range) === DAYS_PER_WEEK;
+}
+
+function countDaysBetweenWeekdays(from: Weekday, to: Weekday): number {
+  return (to - from + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}

@@ -1,0 +1,50 @@
+import type { Database } from '../database/database';
+import { hasWeekEntries } from '../database/entry-totals';
+import {
+  deleteTrailingEmptyWeeks,
+  findPreviousWeek,
+  getLastRetainedWeek,
+  updateWeekendDaysFrom,
+  updateWeekRange,
+} from '../database/weeks';
+import type { LocalDateTime } from '../domain/local-date-time';
+import {
+  isSameWeekend,
+  isSameWeekStart,
+  type Project,
+  type ProjectSettings,
+} from '../domain/project';
+import { calculateWeekRange, type Week } from '../domain/week';
+import { ensureWeekAt } from './ensure-week-at';
+
+/** Adjusts the stored weeks of `project` to its new `settings`, in the caller's transaction. */
+export function applyWeekSettings(
+  database: Database,
+  project: Project,
+  settings: ProjectSettings,
+  now: LocalDateTime,
+): void {
+  const currentWeek = ensureWeekAt(database, project, now);
+
+  // An unchanged weekend must not overwrite the days off that were set for this week only.
+  if (!isSameWeekend(project.weekendDays, settings.weekendDays)) {
+    updateWeekendDaysFrom(database, currentWeek, settings.weekendDays);
+  }
+
+  if (isSameWeekStart(project, settings)) return;
+  deleteTrailingEmptyWeeks(database, currentWeek);
+  if (findTransitionStart(database, currentWeek) === null) {
+    updateWeekRange(database, currentWeek.id, calculateWeekRange(settings, now));
+  }
+}
+
+/**
+ * Returns where the transition week would start after a change of week start. Returns null for a
+ * project with one week and no entries, which takes the new start at once.
+ */
+export function findTransitionStart(database: Database, currentWeek: Week): LocalDateTime | null {
+  const lastWeek = getLastRetainedWeek(database, currentWeek);
+  const hasHistory =
+    hasWeekEntries(database, lastWeek.id) || findPreviousWeek(database, lastWeek) !== undefined;
+  return hasHistory ? lastWeek.endsAt : null;
+}
