@@ -1,6 +1,6 @@
-const expoConfig = require('eslint-config-expo/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
 const { readdirSync } = require('node:fs');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const { configs: typescriptConfigs } = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
@@ -11,7 +11,16 @@ function restrictLayer(layer, allowedLayers, message) {
   return { target: `src/${layer}`, from: 'src', except, message };
 }
 
-const SHARED_LAYERS = ['components', 'hooks', 'services', 'formatting', 'platform', 'domain'];
+// The user interface passes a Database to services but imports no SQL.
+const SHARED_LAYERS = [
+  'components',
+  'hooks',
+  'services',
+  'formatting',
+  'platform',
+  'domain',
+  'database/database.ts',
+];
 
 const IMPORT_ZONES = [
   restrictLayer('domain', [], 'Domain rules are pure. Pass the value in as a parameter.'),
@@ -55,6 +64,7 @@ module.exports = defineConfig([
       'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'never' }],
     },
   },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     name: 'source',
     files: ['**/*.{ts,tsx}'],
@@ -65,6 +75,8 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // react-native-svg deprecates `x` and `y` as transforms; on shapes they are coordinates.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
     },
   },

@@ -37,7 +37,8 @@ export function buildTimestamp(local: string) {
 export function seedProject(database: Database, options: ProjectOptions = {}) {
   const { stats = [{}], createdAt = '2027-01-04T09:00:00', ...settings } = options;
   const statDrafts = stats.map((stat, index) => ({
-    ...createStatDraft(STAT_COLORS.slice(0, index)),
+    ...createStatDraft(),
+    color: STAT_COLORS[index % STAT_COLORS.length],
     name: 'Sales',
     ...stat,
   }));

@@ -1,6 +1,5 @@
 // Aggregates over the entries table. Each query reads only the entries_by_week index.
 import type { LocalDateTime, TimeRange } from '../domain/local-date-time';
-import type { Stat } from '../domain/stat';
 import type { Database } from './database';
 
 /** Sums one stat's entries in each of `ranges`, which must lie inside the week. */
@@ -53,11 +52,11 @@ export function hasWeekEntries(database: Database, weekId: number): boolean {
   return database.getAll('SELECT 1 FROM entries WHERE week_id = ? LIMIT 1', [weekId]).length > 0;
 }
 
-export function hasStatEntries(database: Database, stat: Stat): boolean {
+export function hasStatEntries(database: Database, projectId: number, statId: number): boolean {
   const rows = database.getAll(
     `SELECT 1 FROM entries
      WHERE week_id IN (SELECT id FROM weeks WHERE project_id = ?) AND stat_id = ? LIMIT 1`,
-    [stat.projectId, stat.id],
+    [projectId, statId],
   );
   return rows.length > 0;
 }

@@ -17,6 +17,8 @@ export const projectNameSchema = createTextSchema(40).min(1, 'Enter a project na
 export const statNameSchema = createTextSchema(24).min(1, 'Enter a stat name');
 export const noteSchema = createTextSchema(80);
 
+export const localDateTimeSchema = z.iso.datetime({ local: true, precision: 0 }).length(19);
+
 export const weekdaySchema = z.int().min(0).max(6);
 export const hourSchema = z.int().min(0).max(23);
 

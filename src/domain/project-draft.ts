@@ -1,5 +1,5 @@
 import type { ProjectSettings } from './project';
-import { DEFAULT_DECIMALS, pickStatColor, type Stat, type StatColor } from './stat';
+import { DEFAULT_DECIMALS, STAT_COLORS, type Stat, type StatColor } from './stat';
 
 export interface StatDraft extends Pick<
   Stat,
@@ -28,18 +28,18 @@ export function createProjectDraft(currencyCode: string): ProjectDraft {
     weekStartHour: 0,
     weekendDays: [SUNDAY, SATURDAY],
     currencyCode,
-    stats: [createStatDraft([])],
+    stats: [createStatDraft()],
   };
 }
 
-export function createStatDraft(usedColors: StatColor[]): StatDraft {
+export function createStatDraft(): StatDraft {
   return {
     statId: null,
     name: '',
     kind: 'count',
     decimals: DEFAULT_DECIMALS.count,
     quotaKind: 'minimum',
-    color: pickStatColor(usedColors),
+    color: STAT_COLORS[0],
     archived: false,
     quotaCents: null,
   };

@@ -50,6 +50,18 @@ export function listStartedSlots<T extends Slot>(slots: T[], now: LocalDateTime)
   return slots.filter((slot) => slot.startsAt <= now);
 }
 
+/** Returns the time of an entry for `slot`: `now` in the current slot, and otherwise its start. */
+export function getEntryTime(slot: TimeRange, now: LocalDateTime): LocalDateTime {
+  return isInRange(now, slot) ? now : slot.startsAt;
+}
+
+/** Outside the current week, a forgotten entry most likely belongs to the last working slot. */
+export function getDefaultEntryTime(week: WeekSchedule, now: LocalDateTime): LocalDateTime {
+  if (isInRange(now, week)) return now;
+  const lastWorkingSlot = listSlots(week).findLast((slot) => slot.isWorking);
+  return lastWorkingSlot?.startsAt ?? week.startsAt;
+}
+
 export function sumSlotTotals(slotTotals: SlotTotal[]): number {
   return slotTotals.reduce((totalCents, slot) => totalCents + slot.totalCents, 0);
 }

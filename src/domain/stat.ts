@@ -23,6 +23,13 @@ export interface Stat {
   archived: boolean;
 }
 
+/** One stat's total and quota in one week. */
+export interface StatTotal {
+  stat: Stat;
+  totalCents: number;
+  quotaCents: number | null;
+}
+
 /** An imported `color` can be any string. One outside the palette falls back on `position`. */
 export function getStatColor(stat: Pick<Stat, 'color' | 'position'>): StatColor {
   const paletteColor = STAT_COLORS.find((color) => color === stat.color);
@@ -30,10 +37,7 @@ export function getStatColor(stat: Pick<Stat, 'color' | 'position'>): StatColor 
 }
 
 /** Returns `preferredColor` if it is unused, and otherwise the first unused palette color. */
-export function pickStatColor(
-  usedColors: StatColor[],
-  preferredColor: StatColor = STAT_COLORS[0],
-): StatColor {
+export function pickStatColor(usedColors: StatColor[], preferredColor: StatColor): StatColor {
   const candidates = [preferredColor, ...STAT_COLORS];
   return candidates.find((color) => !usedColors.includes(color)) ?? preferredColor;
 }

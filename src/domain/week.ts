@@ -44,6 +44,16 @@ export function calculatePreviousWeekRange(endsAt: LocalDateTime): TimeRange {
   return { startsAt: addDays(endsAt, -DAYS_PER_WEEK), endsAt };
 }
 
+/** Returns the week that contains `dateTime`, counting whole weeks back from `laterBoundary`. */
+export function calculateEarlierWeekRange(
+  laterBoundary: LocalDateTime,
+  dateTime: LocalDateTime,
+): TimeRange {
+  let range = calculatePreviousWeekRange(laterBoundary);
+  while (dateTime < range.startsAt) range = calculatePreviousWeekRange(range.startsAt);
+  return range;
+}
+
 /** False for a transition week with fewer than seven slots. */
 export function isFullWeek(range: TimeRange): boolean {
   return countCalendarDays(range) === DAYS_PER_WEEK;

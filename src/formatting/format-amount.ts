@@ -1,7 +1,8 @@
 import { getStepCents } from '../domain/amount';
 import type { Locale } from '../domain/locale';
 import type { Project } from '../domain/project';
-import type { Stat } from '../domain/stat';
+import type { QuotaKind } from '../domain/quota';
+import type { Stat, StatTotal } from '../domain/stat';
 import { getNumberFormat } from './intl-cache';
 
 /** How the amounts of one stat are spelled. */
@@ -34,8 +35,9 @@ export function getAmountStyle(
 /** Shows at least `style.decimals` fraction digits and never rounds a stored amount. */
 export function formatAmount(cents: number, style: AmountStyle): string {
   const { languageTag, decimals, currencyCode } = style;
-  if (currencyCode === null)
+  if (currencyCode === null) {
     return formatCents(cents, languageTag, { minimumFractionDigits: decimals });
+  }
 
   const hasExtraDigits = cents % getStepCents(decimals) !== 0;
   return formatCents(cents, languageTag, {
@@ -45,13 +47,23 @@ export function formatAmount(cents: number, style: AmountStyle): string {
   });
 }
 
+/** Returns "10" for a minimum and "at most 10" for a maximum. */
+export function formatQuota(quotaCents: number, quotaKind: QuotaKind, style: AmountStyle): string {
+  const quota = formatAmount(quotaCents, style);
+  return quotaKind === 'maximum' ? `at most ${quota}` : quota;
+}
+
 /** Returns "4 / 10", or "4" without a quota. */
-export function formatProgress(
-  { totalCents, quotaCents }: { totalCents: number; quotaCents: number | null },
-  style: AmountStyle,
-): string {
+export function formatProgress(statTotal: StatTotal, style: AmountStyle, separator = '/'): string {
+  const { stat, totalCents, quotaCents } = statTotal;
   const total = formatAmount(totalCents, style);
-  return quotaCents === null ? total : `${total} / ${formatAmount(quotaCents, style)}`;
+  if (quotaCents === null) return total;
+  return `${total} ${separator} ${formatQuota(quotaCents, stat.quotaKind, style)}`;
+}
+
+/** Returns "Orders: 4 of 10", for screen readers. */
+export function formatSpokenProgress(statTotal: StatTotal, style: AmountStyle): string {
+  return `${statTotal.stat.name}: ${formatProgress(statTotal, style, 'of')}`;
 }
 
 /** Returns the text that prefills an input. `parseAmountInput` reads it back unchanged. */

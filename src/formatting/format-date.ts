@@ -72,6 +72,13 @@ export function formatWeekRange(week: TimeRange, now: LocalDateTime, locale: Loc
   return getDatePart(week.startsAt) === getDatePart(lastDate) ? end : `${start} – ${end}`;
 }
 
+/** Returns "this week", "last week" or "week of Jan 4, 2027". */
+export function formatWeekName(week: TimeRange, currentWeek: TimeRange, locale: Locale): string {
+  if (week.startsAt === currentWeek.startsAt) return 'this week';
+  if (week.endsAt === currentWeek.startsAt) return 'last week';
+  return `week of ${formatDate(week.startsAt, locale)}`;
+}
+
 export function formatDateFields(
   dateTime: LocalDateTime,
   fields: Intl.DateTimeFormatOptions,

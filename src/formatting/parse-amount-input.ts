@@ -2,17 +2,18 @@ import { parseDecimal } from '../domain/amount';
 import { getNumberFormat } from './intl-cache';
 import { getNumberSymbols } from './number-symbols';
 
-/** Captures the sign, the integer part and up to two fraction digits after any decimal mark. */
-const AMOUNT_PATTERN = /^(-?)(.*?)(?:[.,٫](\d{0,2}))?$/;
+/** Captures the sign, the integer part, any decimal mark and up to two fraction digits. */
+const AMOUNT_PATTERN = /^(-?)(.*?)(?:([.,٫])(\d{0,2}))?$/;
 
 /**
  * Parses a typed amount to cents, or returns null rather than guess. Either decimal mark is
  * accepted, because keyboards often offer only one; grouping must use the locale's mark.
  */
 export function parseAmountInput(text: string, languageTag: string): number | null {
-  const [, sign = '', integerPart = '', fractionPart = ''] =
+  const [, sign = '', integerPart = '', decimalMark, fractionPart = ''] =
     AMOUNT_PATTERN.exec(normalizeCharacters(text.trim(), languageTag)) ?? [];
   if (integerPart === '' && fractionPart === '') return null;
+  if (decimalMark && integerPart.includes(decimalMark)) return null;
 
   const integerDigits = integerPart.replace(/\D/g, '');
   const isSpellingValid =

@@ -20,8 +20,9 @@ export function ensureWeekAt(database: Database, project: Project, at: LocalDate
   if (existingWeek) return existingWeek;
 
   const coveredRange = findCoveredRange(database, project.id);
-  if (!coveredRange)
+  if (!coveredRange) {
     return insertWeek(database, buildWeek(project, calculateWeekRange(project, at)));
+  }
   if (at < coveredRange.startsAt) return prependWeeks(database, project, coveredRange.startsAt, at);
   return appendWeeks(database, project, coveredRange.endsAt, at);
 }

@@ -5,7 +5,7 @@ import { findQuotaCents } from '../database/quotas';
 import { listStats } from '../database/stats';
 import { getWeekAt } from '../database/weeks';
 import type { LocalDateTime } from '../domain/local-date-time';
-import type { ProjectDraft } from '../domain/project-draft';
+import type { ProjectDraft, StatDraft } from '../domain/project-draft';
 import { getStatColor } from '../domain/stat';
 import type { Week } from '../domain/week';
 import { findTransitionStart } from './week-settings';
@@ -13,7 +13,8 @@ import { findTransitionStart } from './week-settings';
 export interface ProjectEditorData {
   draft: ProjectDraft;
   currentWeek: Week;
-  statIdsWithEntries: number[];
+  /** Removing one of these asks whether to archive it. */
+  statsWithEntries: StatDraft[];
   /** Null if a new week start would apply at once. */
   transitionStartsAt: LocalDateTime | null;
 }
@@ -28,8 +29,7 @@ export function loadProjectEditor(
 
   const { name, weekStartDay, weekStartHour, weekendDays, currencyCode } = project;
   const currentWeek = getWeekAt(database, projectId, now);
-  const stats = listStats(database, projectId);
-  const statDrafts = stats.map((stat) => ({
+  const statDrafts = listStats(database, projectId).map((stat) => ({
     statId: stat.id,
     name: stat.name,
     kind: stat.kind,
@@ -43,7 +43,9 @@ export function loadProjectEditor(
   return {
     draft: { name, weekStartDay, weekStartHour, weekendDays, currencyCode, stats: statDrafts },
     currentWeek,
-    statIdsWithEntries: stats.filter((stat) => hasStatEntries(database, stat)).map(({ id }) => id),
+    statsWithEntries: statDrafts.filter(({ statId }) =>
+      hasStatEntries(database, projectId, statId),
+    ),
     transitionStartsAt: findTransitionStart(database, currentWeek),
   };
 }

@@ -4,7 +4,8 @@ import { listActiveStats } from '../database/stats';
 import { getWeekAt } from '../database/weeks';
 import type { LocalDateTime } from '../domain/local-date-time';
 import type { Project } from '../domain/project';
-import { loadStatTotal, type StatTotal } from './load-stat-total';
+import type { StatTotal } from '../domain/stat';
+import { loadStatTotal } from './load-stat-total';
 
 export interface ProjectSummary {
   project: Project;

@@ -4,12 +4,17 @@ import { getProject } from '../database/projects';
 import { runTransaction } from '../database/run-transaction';
 import { getStat } from '../database/stats';
 import type { Entry, EntryInput } from '../domain/entry';
+import type { Timestamp } from '../domain/local-date-time';
 import { ensureWeekAt } from './ensure-week-at';
 
 export function addEntry(database: Database, input: EntryInput, createdAt: string): Entry {
   return runTransaction(database, () =>
     insertEntry(database, { ...input, weekId: ensureWeekId(database, input), createdAt }),
   );
+}
+
+export function incrementStat(database: Database, statId: number, now: Timestamp): Entry {
+  return addEntry(database, { statId, amountCents: 1_00, at: now.local, note: '' }, now.utc);
 }
 
 /** A changed `at` can move the entry to another week. */

@@ -1,0 +1,24 @@
+// The browser preview: the phone app with stand-ins for what a browser cannot run.
+import { registerRootComponent } from 'expo';
+import type { Dependencies } from '../src/platform/dependencies';
+import { Root } from '../src/root';
+import { browserClock } from './browser-clock';
+import { BrowserDateTimeControl } from './browser-date-time-control';
+import { browserDialogs } from './browser-dialogs';
+import { getBrowserLocale } from './get-browser-locale';
+import { loadBrowserDatabase } from './load-browser-database';
+
+async function startPreview(): Promise<void> {
+  const database = await loadBrowserDatabase();
+  const dependencies: Dependencies = {
+    openDatabase: () => database,
+    clock: browserClock,
+    getLocale: getBrowserLocale,
+    dialogs: browserDialogs,
+    playHaptic: () => Promise.resolve(),
+    DateTimeControl: BrowserDateTimeControl,
+  };
+  registerRootComponent(() => <Root dependencies={dependencies} />);
+}
+
+void startPreview();

@@ -1,0 +1,1 @@
+export { EditProjectScreen as default } from '../../features/project-editor/edit-project-screen';

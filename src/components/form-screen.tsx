@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { closeScreen } from './close-screen';
+import { HeaderButton } from './header-button';
+import { Screen } from './screen';
+
+interface FormScreenProps {
+  title: string;
+  onSave: () => void;
+  children: ReactNode;
+}
+
+/** A modal form. Save is in the header, where no keyboard covers it. */
+export function FormScreen({ title, onSave, children }: FormScreenProps): ReactNode {
+  return (
+    <Screen>
+      <Stack.Screen
+        options={{
+          title,
+          headerLeft: () => <HeaderButton label="Cancel" onPress={closeScreen} />,
+          headerRight: () => <HeaderButton label="Save" isPrimary onPress={onSave} />,
+        }}
+      />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUndoAction } from '../hooks/use-undo';
+import { MAX_CONTENT_WIDTH, spacing, useColors } from './theme';
+import { UndoSnackbar } from './undo-snackbar';
+
+/** Keeps a focused field's error message above the keyboard. */
+const KEYBOARD_CLEARANCE = 64;
+
+interface ScreenProps {
+  children?: ReactNode;
+  /** Renders a virtualized list, which scrolls by itself, in place of `children`. */
+  renderList?: (listProps: Pick<ScrollViewProps, 'contentContainerStyle'>) => ReactNode;
+  /** The main action, pinned within reach of the thumb. */
+  footer?: ReactNode;
+  /** False outside the router, where no native header covers the status bar. */
+  hasHeader?: boolean;
+}
+
+/** Handles scrolling, safe-area insets, the keyboard and the Undo snackbar for every screen. */
+export function Screen({ children, renderList, footer, hasHeader = true }: ScreenProps): ReactNode {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const undoAction = useUndoAction();
+
+  const bottomPadding = insets.bottom + spacing.sm;
+  const contentContainerStyle = [
+    styles.column,
+    { paddingBottom: spacing.sm + (footer ? 0 : bottomPadding) },
+  ];
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { backgroundColor: colors.background, paddingTop: hasHeader ? 0 : insets.top },
+      ]}
+    >
+      {renderList?.({ contentContainerStyle }) ?? (
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[contentContainerStyle, styles.content]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+      {footer && <View style={[styles.column, { paddingBottom: bottomPadding }]}>{footer}</View>}
+      {/* It covers the footer rather than the content, so a repeated tap cannot land on Undo. */}
+      {undoAction && (
+        <View style={[styles.column, styles.overlay, { bottom: bottomPadding }]}>
+          <UndoSnackbar action={undoAction} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  column: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+  },
+  content: { gap: spacing.sm },
+  overlay: { position: 'absolute' },
+});

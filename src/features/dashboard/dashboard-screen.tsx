@@ -1,0 +1,51 @@
+import { router, Stack } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactNode } from 'react';
+import { WeekChart } from '../../components/charts/week-chart';
+import { EmptyState } from '../../components/empty-state';
+import { HeaderButton } from '../../components/header-button';
+import { Screen } from '../../components/screen';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useIdParameter } from '../../hooks/use-id-parameter';
+import { loadDashboard } from '../../services/load-dashboard';
+import { StatCard } from './stat-card';
+import { WeekHeading } from './week-heading';
+
+export function DashboardScreen(): ReactNode {
+  const projectId = useIdParameter('projectId');
+  const dashboard = useDatabaseQuery(['dashboard', projectId], (database, now) =>
+    loadDashboard(database, projectId, now),
+  );
+  if (!dashboard) return null;
+
+  const hasStats = dashboard.statReports.length > 0;
+
+  function renderEditButton(): ReactNode {
+    return (
+      <HeaderButton
+        label="Edit"
+        isPrimary
+        onPress={() => router.navigate(`/forms/edit-project?projectId=${projectId}`)}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <Stack.Screen options={{ title: dashboard.project.name, headerRight: renderEditButton }} />
+      <WeekHeading dashboard={dashboard} />
+      {dashboard.statReports.map((report) => (
+        <StatCard key={report.stat.id} dashboard={dashboard} report={report} />
+      ))}
+      {hasStats ? (
+        <WeekChart title="This week" report={dashboard} />
+      ) : (
+        <EmptyState
+          icon={ChartLine}
+          title="No stats yet"
+          message="Tap Edit to add the numbers you want to track."
+        />
+      )}
+    </Screen>
+  );
+}

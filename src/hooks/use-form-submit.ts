@@ -1,0 +1,40 @@
+import { useEffect, useRef } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { closeScreen } from '../components/close-screen';
+import { useDiscardGuard } from './use-discard-guard';
+import { useSetUndoAction } from './use-undo';
+
+/**
+ * Returns the Save handler of a modal form: it validates, awaits `save` once however often it is
+ * tapped, and calls `onSaved`. If `save` rejects, the form stays open with its input. Until then,
+ * leaving a changed form asks first.
+ */
+export function useFormSubmit<Values extends FieldValues, Output, Result>(
+  form: UseFormReturn<Values, unknown, Output>,
+  save: (output: Output) => Promise<Result>,
+  onSaved: (result: Result) => void = closeScreen,
+): () => void {
+  const { isDirty } = useFormState({ control: form.control });
+  const disableDiscardGuard = useDiscardGuard(isDirty);
+  const isSavingRef = useRef(false);
+
+  // An Undo would change the data that the form was filled from.
+  const setUndoAction = useSetUndoAction();
+  useEffect(() => setUndoAction(null), [setUndoAction]);
+
+  function handleSaved(result: Result): void {
+    disableDiscardGuard();
+    onSaved(result);
+  }
+
+  function handleValid(output: Output): void {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    save(output).then(handleSaved, () => {
+      // useDatabaseMutation has already shown the error.
+      isSavingRef.current = false;
+    });
+  }
+
+  return () => void form.handleSubmit(handleValid)();
+}

@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+import type { Database } from '../database/database';
+import type { Locale } from '../domain/locale';
+import type { Clock } from './clock';
+import type { DateTimeControlProps } from './date-time-control';
+import type { Dialogs } from './dialogs';
+
+/** All that the app needs from its host. Each entry point hands in its own implementations. */
+export interface Dependencies {
+  openDatabase: () => Database;
+  clock: Clock;
+  getLocale: () => Locale;
+  dialogs: Dialogs;
+  playHaptic: () => Promise<void>;
+  DateTimeControl: ComponentType<DateTimeControlProps>;
+}

@@ -1,0 +1,15 @@
+import { openDatabaseSync } from 'expo-sqlite';
+import type { Database, SqlValue } from '../../database/database';
+
+const DATABASE_NAME = 'weekly-stats.db';
+
+export function openPhoneDatabase(): Database {
+  const connection = openDatabaseSync(DATABASE_NAME);
+  return {
+    execute: (sql) => connection.execSync(sql),
+    run: (sql, parameters) => connection.runSync(sql, parameters),
+    getAll: <Row>(sql: string, parameters: SqlValue[]) =>
+      connection.getAllSync<Row>(sql, parameters),
+    close: () => connection.closeSync(),
+  };
+}

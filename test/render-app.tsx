@@ -1,0 +1,113 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
+import { AppProviders } from '../src/app-providers';
+import type { Database } from '../src/database/database';
+import type { Dependencies } from '../src/platform/dependencies';
+import { EN_US } from './builders';
+import { createFakeClock } from './fakes/fake-clock';
+import { FakeDateTimeControl } from './fakes/fake-date-time-control';
+import { createFakeDialogs } from './fakes/fake-dialogs';
+
+/** Launches the real routes and providers on `database`, with the clock stopped at `now`. */
+export async function renderApp(
+  database: Database,
+  now: string,
+  overrides: Partial<Dependencies> = {},
+) {
+  const dependencies = {
+    openDatabase: () => database,
+    clock: createFakeClock(now),
+    getLocale: () => EN_US,
+    dialogs: createFakeDialogs(),
+    playHaptic: jest.fn().mockResolvedValue(undefined),
+    DateTimeControl: FakeDateTimeControl,
+    ...overrides,
+  };
+  const emitAppState = mockAppState();
+
+  await renderRouter('./src/app', {
+    wrapper: ({ children }) => <AppProviders dependencies={dependencies}>{children}</AppProviders>,
+  });
+  await emitSafeAreaInsets();
+  await flushUpdates();
+
+  return {
+    ...dependencies,
+    async answerDialog(label: string) {
+      await act(() => dependencies.dialogs.closeDialog(label));
+      await flushUpdates();
+    },
+    /** The app is in the background until `newNow`. */
+    async resumeAt(newNow: string) {
+      await act(() => emitAppState('background'));
+      dependencies.clock.setNow(newNow);
+      await act(() => emitAppState('active'));
+      await flushUpdates();
+    },
+    /** The app stays in the foreground until a minute after `newNow`. */
+    async waitUntil(newNow: string) {
+      dependencies.clock.setNow(newNow);
+      await act(() => jest.advanceTimersByTimeAsync(60_000));
+      await flushUpdates();
+    },
+  };
+}
+
+/** Launches the app and opens the project that `seedProject` names by default. */
+export async function renderDashboard(...args: Parameters<typeof renderApp>) {
+  const app = await renderApp(...args);
+  await pressButton(/^Cafe/);
+  return app;
+}
+
+export async function pressButton(name: string | RegExp) {
+  await pressControl('button', name);
+}
+
+export async function pressControl(role: string, name: string | RegExp) {
+  await userEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+/** Taps faster than the screen can rerender. */
+export async function pressRepeatedly(name: string, tapCount: number) {
+  const { onClick } = screen.getByRole('button', { name }).props;
+  await act(() => {
+    for (let index = 0; index < tapCount; index++) onClick({});
+  });
+  await flushUpdates();
+}
+
+/** Stands for the header's back button, Android's Back button and the iOS swipe. */
+export async function goBack() {
+  await act(() => router.back());
+  await flushUpdates();
+}
+
+export async function fillField(label: string, text: string) {
+  await fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushUpdates();
+}
+
+/** Each round commits the renders that the previous one caused: a write, a refetch, a navigation. */
+export async function flushUpdates() {
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(10));
+}
+
+/** Reports the insets of an Android phone with a three-button navigation bar. */
+async function emitSafeAreaInsets() {
+  const [provider] = screen.container.queryAll(({ type }) => type === 'RNCSafeAreaProvider');
+  const insets = { top: 24, right: 0, bottom: 48, left: 0 };
+  await fireEvent(provider, 'insetsChange', { nativeEvent: { insets } });
+}
+
+function mockAppState() {
+  const listeners = new Set<(state: string) => void>();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return (state: string) => listeners.forEach((listener) => listener(state));
+}
