@@ -56,3 +56,9 @@ body,
   height: 100%;
   overflow: hidden;
 }
+
+/* A native header truncates its title before the buttons; the web header overlaps them. */
+h1[aria-level='1'] {
+  align-self: center;
+  max-width: calc(100vw - 160px);
+}
