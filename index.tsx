@@ -1,10 +1,13 @@
 import { registerRootComponent } from 'expo';
 import type { Dependencies } from './src/platform/dependencies';
 import { createPhoneClock } from './src/platform/phone/create-phone-clock';
+import { createPhoneShareSheet } from './src/platform/phone/create-phone-share-sheet';
 import { getPhoneLocale } from './src/platform/phone/get-phone-locale';
 import { openPhoneDatabase } from './src/platform/phone/open-phone-database';
+import { phoneBackupStore } from './src/platform/phone/phone-backup-store';
 import { PhoneDateTimeControl } from './src/platform/phone/phone-date-time-control';
 import { phoneDialogs } from './src/platform/phone/phone-dialogs';
+import { phoneFilePicker } from './src/platform/phone/phone-file-picker';
 import { playPhoneHaptic } from './src/platform/phone/play-phone-haptic';
 import { Root } from './src/root';
 
@@ -13,6 +16,9 @@ const dependencies: Dependencies = {
   clock: createPhoneClock(),
   getLocale: getPhoneLocale,
   dialogs: phoneDialogs,
+  backupStore: phoneBackupStore,
+  filePicker: phoneFilePicker,
+  shareSheet: createPhoneShareSheet(),
   playHaptic: playPhoneHaptic,
   DateTimeControl: PhoneDateTimeControl,
 };

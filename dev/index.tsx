@@ -5,7 +5,10 @@ import { Root } from '../src/root';
 import { browserClock } from './browser-clock';
 import { BrowserDateTimeControl } from './browser-date-time-control';
 import { browserDialogs } from './browser-dialogs';
+import { browserFilePicker } from './browser-file-picker';
+import { browserShareSheet } from './browser-share-sheet';
 import { getBrowserLocale } from './get-browser-locale';
+import { loadBrowserBackupStore } from './load-browser-backup-store';
 import { loadBrowserDatabase } from './load-browser-database';
 
 async function startPreview(): Promise<void> {
@@ -15,6 +18,9 @@ async function startPreview(): Promise<void> {
     clock: browserClock,
     getLocale: getBrowserLocale,
     dialogs: browserDialogs,
+    backupStore: await loadBrowserBackupStore(),
+    filePicker: browserFilePicker,
+    shareSheet: browserShareSheet,
     playHaptic: () => Promise.resolve(),
     DateTimeControl: BrowserDateTimeControl,
   };

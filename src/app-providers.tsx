@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DatabaseErrorScreen } from './features/database-error/database-error-screen';
 import { CurrentTimeProvider } from './features/startup/current-time-provider';
 import { DatabaseProvider } from './features/startup/database-provider';
+import { QueryProvider } from './features/startup/query-provider';
 import { DependenciesContext } from './hooks/use-dependencies';
 import { LocaleProvider } from './hooks/use-locale';
 import { UndoProvider } from './hooks/use-undo';
@@ -23,13 +24,15 @@ export function AppProviders({ dependencies, children }: AppProvidersProps): Rea
     <DependenciesContext value={dependencies}>
       <NativeProviders>
         <LocaleProvider>
-          <ErrorBoundary FallbackComponent={DatabaseErrorScreen}>
-            <DatabaseProvider>
-              <CurrentTimeProvider>
-                <UndoProvider>{children}</UndoProvider>
-              </CurrentTimeProvider>
-            </DatabaseProvider>
-          </ErrorBoundary>
+          <QueryProvider>
+            <ErrorBoundary FallbackComponent={DatabaseErrorScreen}>
+              <DatabaseProvider>
+                <CurrentTimeProvider>
+                  <UndoProvider>{children}</UndoProvider>
+                </CurrentTimeProvider>
+              </DatabaseProvider>
+            </ErrorBoundary>
+          </QueryProvider>
         </LocaleProvider>
       </NativeProviders>
     </DependenciesContext>

@@ -5,10 +5,14 @@ import { AppState } from 'react-native';
 import { AppProviders } from '../src/app-providers';
 import type { Database } from '../src/database/database';
 import type { Dependencies } from '../src/platform/dependencies';
+import type { PickedFile } from '../src/platform/file-picker';
 import { EN_US } from './builders';
+import { createFakeBackupStore } from './fakes/fake-backup-store';
 import { createFakeClock } from './fakes/fake-clock';
 import { FakeDateTimeControl } from './fakes/fake-date-time-control';
 import { createFakeDialogs } from './fakes/fake-dialogs';
+import { createFakeFilePicker } from './fakes/fake-file-picker';
+import { createFakeShareSheet } from './fakes/fake-share-sheet';
 
 /** Launches the real routes and providers on `database`, with the clock stopped at `now`. */
 export async function renderApp(
@@ -21,6 +25,9 @@ export async function renderApp(
     clock: createFakeClock(now),
     getLocale: () => EN_US,
     dialogs: createFakeDialogs(),
+    backupStore: createFakeBackupStore(),
+    filePicker: createFakeFilePicker(),
+    shareSheet: createFakeShareSheet(),
     playHaptic: jest.fn().mockResolvedValue(undefined),
     DateTimeControl: FakeDateTimeControl,
     ...overrides,
@@ -37,6 +44,11 @@ export async function renderApp(
     ...dependencies,
     async answerDialog(label: string) {
       await act(() => dependencies.dialogs.closeDialog(label));
+      await flushUpdates();
+    },
+    /** Closes the open file picker with a file of `content`, or with null for cancel. */
+    async pickFile(content: string | Uint8Array | null, fileOverrides: Partial<PickedFile> = {}) {
+      await act(() => dependencies.filePicker.closePicker(content, fileOverrides));
       await flushUpdates();
     },
     /** The app is in the background until `newNow`. */
@@ -93,7 +105,7 @@ export async function fillField(label: string, text: string) {
 
 /** Each round commits the renders that the previous one caused: a write, a refetch, a navigation. */
 export async function flushUpdates() {
-  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(10));
+  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(40));
 }
 
 /** Reports the insets of an Android phone with a three-button navigation bar. */

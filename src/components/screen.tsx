@@ -3,6 +3,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUndoAction } from '../hooks/use-undo';
+import { BusyOverlay } from './busy-overlay';
 import { MAX_CONTENT_WIDTH, spacing, useColors } from './theme';
 import { UndoSnackbar } from './undo-snackbar';
 
@@ -19,7 +20,7 @@ interface ScreenProps {
   hasHeader?: boolean;
 }
 
-/** Handles scrolling, safe-area insets, the keyboard and the Undo snackbar for every screen. */
+/** Handles scrolling, safe-area insets, the keyboard, Undo and the busy state for every screen. */
 export function Screen({ children, renderList, footer, hasHeader = true }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -54,6 +55,7 @@ export function Screen({ children, renderList, footer, hasHeader = true }: Scree
           <UndoSnackbar action={undoAction} />
         </View>
       )}
+      <BusyOverlay />
     </View>
   );
 }

@@ -1,8 +1,8 @@
-/** The text of SQLITE_FULL. expo-sqlite exposes no result code. */
-const DISK_FULL_MESSAGE = 'database or disk is full';
+/** The texts of SQLITE_FULL and of Android's and iOS's file errors. Expo exposes no result code. */
+const DISK_FULL_PATTERN = /database or disk is full|ENOSPC|out of space|enough space/;
 
 export function formatWriteError(error: Error): string {
-  if (error.message.includes(DISK_FULL_MESSAGE)) {
+  if (DISK_FULL_PATTERN.test(error.message)) {
     return 'Your phone’s storage is full. Free up some space and try again. Nothing was changed.';
   }
   return `Nothing was changed. Please try again.\n\nDetails: ${error.message}`;

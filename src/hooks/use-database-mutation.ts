@@ -4,6 +4,7 @@ import type { Timestamp } from '../domain/local-date-time';
 import { formatWriteError } from '../formatting/format-write-error';
 import { useDatabase } from './use-database';
 import { useDependencies } from './use-dependencies';
+import { useShowMessage } from './use-show-message';
 
 /** Runs one service that writes. Success refreshes all queries; failure shows a dialog. */
 export function useDatabaseMutation<Input = void, Result = void>(
@@ -11,14 +12,12 @@ export function useDatabaseMutation<Input = void, Result = void>(
   onSuccess?: (result: Result, input: Input) => void,
 ): UseMutationResult<Result, Error, Input> {
   const database = useDatabase();
-  const { clock, dialogs } = useDependencies();
+  const { clock } = useDependencies();
+  const showMessage = useShowMessage();
 
   return useMutation({
     mutationFn: (input: Input) => Promise.resolve(write(database, input, clock.getNow())),
     onSuccess,
-    onError: (error) => {
-      const message = formatWriteError(error);
-      void dialogs.showDialog({ title: 'Could not save', message, cancelLabel: 'OK', actions: [] });
-    },
+    onError: (error) => void showMessage('Could not save', formatWriteError(error)),
   });
 }
