@@ -6,7 +6,10 @@ export const MIGRATIONS = [
   `
   CREATE TABLE meta (
     id INTEGER PRIMARY KEY CHECK (id = 1),
-    last_auto_backup_at TEXT
+    last_auto_backup_at TEXT,
+    last_export_at TEXT,
+    last_exported_entry_id INTEGER NOT NULL DEFAULT 0,
+    reminder_deferred_at TEXT
   ) STRICT;
   INSERT INTO meta (id) VALUES (1);
 

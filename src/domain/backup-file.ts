@@ -12,6 +12,7 @@ const NAME_PATTERN = /^([a-z]+)-(\d{8}-\d{4})(?:-(\d+))?\.json$/;
 export interface BackupFile {
   fileName: string;
   sizeBytes: number;
+  kind: BackupKind;
   createdAt: LocalDateTime;
   /** Orders the backups of one minute, from 1. */
   sequenceNumber: number;
@@ -27,7 +28,7 @@ export function selectBackupFiles(
       const [, prefix, fileTime = '', sequence = '1'] = NAME_PATTERN.exec(file.fileName) ?? [];
       const createdAt = parseFileTime(fileTime);
       if (prefix !== NAME_PREFIXES[kind] || !createdAt) return [];
-      return { ...file, createdAt, sequenceNumber: Number(sequence) };
+      return { ...file, kind, createdAt, sequenceNumber: Number(sequence) };
     })
     .sort(compareNewestFirst);
 }
@@ -46,7 +47,7 @@ export function createBackupFileName(
   return `${baseName}-${Math.max(...sequenceNumbers) + 1}.json`;
 }
 
-function compareNewestFirst(first: BackupFile, second: BackupFile): number {
+export function compareNewestFirst(first: BackupFile, second: BackupFile): number {
   if (first.createdAt === second.createdAt) return second.sequenceNumber - first.sequenceNumber;
   return first.createdAt < second.createdAt ? 1 : -1;
 }

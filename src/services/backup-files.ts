@@ -60,6 +60,7 @@ async function writeVerifiedFile(
   try {
     await backupStore.writeFile(TEMPORARY_FILE_NAME, text);
     const storedText = decodeUtf8(await backupStore.readFile(TEMPORARY_FILE_NAME));
+    // Decoding drops the BOM that a CSV file starts with.
     if (storedText !== text.replace(/^\uFEFF/, '')) {
       throw new Error(`The stored text differs from the written text for fileName=${fileName}`);
     }

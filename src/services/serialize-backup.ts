@@ -1,7 +1,7 @@
+import { readBackupTables } from '../database/backup-tables';
 import type { Database } from '../database/database';
 import { SCHEMA_VERSION } from '../database/initialize-database';
 import { listProjects } from '../database/projects';
-import { readBackupTables } from '../database/read-backup-tables';
 import type { Backup } from '../domain/backup';
 import type { Timestamp } from '../domain/local-date-time';
 
