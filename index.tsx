@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
 import type { Dependencies } from './src/platform/dependencies';
 import { createPhoneClock } from './src/platform/phone/create-phone-clock';
 import { createPhoneShareSheet } from './src/platform/phone/create-phone-share-sheet';
@@ -9,10 +10,13 @@ import { PhoneDateTimeControl } from './src/platform/phone/phone-date-time-contr
 import { phoneDialogs } from './src/platform/phone/phone-dialogs';
 import { phoneFilePicker } from './src/platform/phone/phone-file-picker';
 import { playPhoneHaptic } from './src/platform/phone/play-phone-haptic';
+import { replacePhoneDatabase } from './src/platform/phone/replace-phone-database';
 import { Root } from './src/root';
 
 const dependencies: Dependencies = {
+  appVersion: Constants.expoConfig?.version ?? '',
   openDatabase: openPhoneDatabase,
+  replaceDatabase: replacePhoneDatabase,
   clock: createPhoneClock(),
   getLocale: getPhoneLocale,
   dialogs: phoneDialogs,

@@ -1,5 +1,6 @@
 // The browser preview: the phone app with stand-ins for what a browser cannot run.
 import { registerRootComponent } from 'expo';
+import { version } from '../package.json';
 import type { Dependencies } from '../src/platform/dependencies';
 import { Root } from '../src/root';
 import { browserClock } from './browser-clock';
@@ -12,9 +13,9 @@ import { loadBrowserBackupStore } from './load-browser-backup-store';
 import { loadBrowserDatabase } from './load-browser-database';
 
 async function startPreview(): Promise<void> {
-  const database = await loadBrowserDatabase();
   const dependencies: Dependencies = {
-    openDatabase: () => database,
+    appVersion: version,
+    ...(await loadBrowserDatabase()),
     clock: browserClock,
     getLocale: getBrowserLocale,
     dialogs: browserDialogs,

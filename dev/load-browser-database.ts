@@ -1,12 +1,33 @@
 import { get, set } from 'idb-keyval';
+import type { Database as SqlJsConnection } from 'sql.js';
+import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { Database } from '../src/database/database';
-import { createSqlJsDatabase, openSqlJsConnection } from './sql-js-database';
+import type { Dependencies } from '../src/platform/dependencies';
+import { createSqlJsDatabase } from './sql-js-database';
 
 const STORAGE_KEY = 'database';
 
-/** Opens the preview's database from IndexedDB and saves it there after each commit that changed it. */
-export async function loadBrowserDatabase(): Promise<Database> {
-  const connection = await openSqlJsConnection(await get<Uint8Array>(STORAGE_KEY));
+/** Loads the preview's database from IndexedDB. */
+export async function loadBrowserDatabase(): Promise<
+  Pick<Dependencies, 'openDatabase' | 'replaceDatabase'>
+> {
+  const sqlJs = await initSqlJs();
+  let connection = new sqlJs.Database(await get<Uint8Array>(STORAGE_KEY));
+
+  return {
+    openDatabase: () => createPersistentDatabase(connection),
+    replaceDatabase(fillDatabase) {
+      const replacement = new sqlJs.Database();
+      fillDatabase(createSqlJsDatabase(replacement));
+      void set(`damaged-${crypto.randomUUID()}`, connection.export());
+      void set(STORAGE_KEY, replacement.export());
+      connection = replacement;
+    },
+  };
+}
+
+/** Saves to IndexedDB after each commit that changed the database. */
+function createPersistentDatabase(connection: SqlJsConnection): Database {
   const database = createSqlJsDatabase(connection);
 
   function saveChanges(): void {

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DatabaseErrorScreen } from './features/database-error/database-error-screen';
+import { AutomaticBackupProvider } from './features/startup/automatic-backup-provider';
 import { CurrentTimeProvider } from './features/startup/current-time-provider';
 import { DatabaseProvider } from './features/startup/database-provider';
 import { QueryProvider } from './features/startup/query-provider';
@@ -28,7 +29,9 @@ export function AppProviders({ dependencies, children }: AppProvidersProps): Rea
             <ErrorBoundary FallbackComponent={DatabaseErrorScreen}>
               <DatabaseProvider>
                 <CurrentTimeProvider>
-                  <UndoProvider>{children}</UndoProvider>
+                  <AutomaticBackupProvider>
+                    <UndoProvider>{children}</UndoProvider>
+                  </AutomaticBackupProvider>
                 </CurrentTimeProvider>
               </DatabaseProvider>
             </ErrorBoundary>

@@ -21,7 +21,9 @@ export async function renderApp(
   overrides: Partial<Dependencies> = {},
 ) {
   const dependencies = {
+    appVersion: '1.2.3',
     openDatabase: () => database,
+    replaceDatabase: jest.fn(),
     clock: createFakeClock(now),
     getLocale: () => EN_US,
     dialogs: createFakeDialogs(),

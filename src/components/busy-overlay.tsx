@@ -17,7 +17,6 @@ export function BusyOverlay(): ReactNode {
       aria-label={busyLabel}
       aria-busy
       aria-modal
-      aria-live="polite"
       style={[StyleSheet.absoluteFill, styles.overlay]}
     >
       <View

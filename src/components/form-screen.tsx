@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { BackupRetryContext } from './backup-failure-banner';
 import { closeScreen } from './close-screen';
 import { HeaderButton } from './header-button';
 import { Screen } from './screen';
@@ -13,15 +14,18 @@ interface FormScreenProps {
 /** A modal form. Save is in the header, where no keyboard covers it. */
 export function FormScreen({ title, onSave, children }: FormScreenProps): ReactNode {
   return (
-    <Screen>
-      <Stack.Screen
-        options={{
-          title,
-          headerLeft: () => <HeaderButton label="Cancel" onPress={closeScreen} />,
-          headerRight: () => <HeaderButton label="Save" isPrimary onPress={onSave} />,
-        }}
-      />
-      {children}
-    </Screen>
+    // The keyboard leaves no room for the backup failure banner.
+    <BackupRetryContext value={null}>
+      <Screen>
+        <Stack.Screen
+          options={{
+            title,
+            headerLeft: () => <HeaderButton label="Cancel" onPress={closeScreen} />,
+            headerRight: () => <HeaderButton label="Save" isPrimary onPress={onSave} />,
+          }}
+        />
+        {children}
+      </Screen>
+    </BackupRetryContext>
   );
 }

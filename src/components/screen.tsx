@@ -3,6 +3,7 @@ import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUndoAction } from '../hooks/use-undo';
+import { BackupFailureBanner } from './backup-failure-banner';
 import { BusyOverlay } from './busy-overlay';
 import { MAX_CONTENT_WIDTH, spacing, useColors } from './theme';
 import { UndoSnackbar } from './undo-snackbar';
@@ -20,7 +21,7 @@ interface ScreenProps {
   hasHeader?: boolean;
 }
 
-/** Handles scrolling, safe-area insets, the keyboard, Undo and the busy state for every screen. */
+/** Handles scrolling, safe-area insets, the keyboard and app-wide notices for every screen. */
 export function Screen({ children, renderList, footer, hasHeader = true }: ScreenProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -39,6 +40,7 @@ export function Screen({ children, renderList, footer, hasHeader = true }: Scree
         { backgroundColor: colors.background, paddingTop: hasHeader ? 0 : insets.top },
       ]}
     >
+      <BackupFailureBanner />
       {renderList?.({ contentContainerStyle }) ?? (
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_CLEARANCE}

@@ -31,7 +31,7 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     save(output).then(handleSaved, () => {
-      // useDatabaseMutation has already shown the error.
+      // The mutation has already shown the error.
       isSavingRef.current = false;
     });
   }

@@ -4,6 +4,7 @@ import {
   useQueryClient,
   type UseMutationOptions,
 } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
 import { RefusalError } from '../domain/refusal-error';
 import { formatWriteError } from '../formatting/format-write-error';
 import { useShowMessage } from './use-show-message';
@@ -41,7 +42,7 @@ export function useLongJob<Input = void, Result = void>(
 }
 
 /** Long jobs share a scope, so one that starts during another waits for it. */
-export function createLongJobOptions<Input, Result>({
+export function createLongJobOptions<Input = void, Result = void>({
   busyLabel,
   run,
 }: LongJob<Input, Result>): UseMutationOptions<Result, Error, Input> {
@@ -50,6 +51,7 @@ export function createLongJobOptions<Input, Result>({
     scope: { id: LONG_JOB_KEY },
     meta: { busyLabel },
     async mutationFn(input) {
+      AccessibilityInfo.announceForAccessibility(busyLabel);
       // Synchronous work blocks rendering: one frame commits the busy state and one paints it.
       await waitForFrame();
       await waitForFrame();

@@ -10,7 +10,13 @@ import type { ShareSheet } from './share-sheet';
 
 /** All that the app needs from its host. Each entry point hands in its own implementations. */
 export interface Dependencies {
+  appVersion: string;
   openDatabase: () => Database;
+  /**
+   * Fills a new, empty database and puts it in place of the current one, which must be closed and
+   * is kept under another name. If this throws, the current database is unchanged.
+   */
+  replaceDatabase: (fillDatabase: (database: Database) => void) => void;
   clock: Clock;
   getLocale: () => Locale;
   dialogs: Dialogs;

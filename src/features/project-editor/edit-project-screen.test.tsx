@@ -147,3 +147,36 @@ describe('Delete project', () => {
     expect(findEntry(database, salesEntry.id)).toEqual(salesEntry);
   });
 });
+
+async function deleteProject() {
+  await pressButton('Delete project');
+  await app.answerDialog('Delete');
+}
+
+async function deleteStatWithEntries() {
+  await pressButton('Remove Sales');
+  await app.answerDialog('Delete with entries');
+  await pressButton('Save');
+}
+
+describe.each([
+  ['a project', deleteProject],
+  ['a stat with entries', deleteStatWithEntries],
+])('deleting %s', (_name, deleteData) => {
+  it('first writes a recovery backup', async () => {
+    await deleteData();
+
+    const { entries } = JSON.parse(app.backupStore.readText('recovery-20270105-1000.json'));
+    expect(entries).toMatchObject([{ amount: '3.00' }]);
+  });
+
+  it('keeps the data and the form if the backup fails and the owner cancels', async () => {
+    app.backupStore.setIsFull(true);
+
+    await deleteData();
+    await app.answerDialog('Cancel');
+
+    expect(findEntry(database, salesEntry.id)).toEqual(salesEntry);
+    expect(screen.getByLabelText('Project name')).toBeVisible();
+  });
+});

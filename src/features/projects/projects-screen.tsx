@@ -1,18 +1,23 @@
 import { router, Stack } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { HeaderButton } from '../../components/header-button';
+import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
+import { useBackupImport } from '../../hooks/use-backup-import';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { loadProjectSummaries } from '../../services/load-project-summaries';
+import { ExportReminder } from './export-reminder';
 import { ProjectCard } from './project-card';
 import { ProjectOrganizer } from './project-organizer';
 
 export function ProjectsScreen(): ReactNode {
   const summaries = useDatabaseQuery(['project-summaries'], loadProjectSummaries);
   const [isOrganizing, setIsOrganizing] = useState(false);
+  const { importFile } = useBackupImport();
   if (!summaries) return null;
 
   const hasProjects = summaries.length > 0;
@@ -37,7 +42,11 @@ export function ProjectsScreen(): ReactNode {
   return (
     <Screen footer={hasProjects && newProjectButton}>
       <Stack.Screen
-        options={{ title: 'Projects', headerLeft: hasProjects ? renderOrganizeButton : undefined }}
+        options={{
+          title: 'Projects',
+          headerLeft: hasProjects ? renderOrganizeButton : undefined,
+          headerRight: renderSettingsButton,
+        }}
       />
       {!hasProjects && (
         <>
@@ -47,6 +56,7 @@ export function ProjectsScreen(): ReactNode {
             message="Make a project for each shop or team. Pick up to 4 numbers to track, set weekly quotas and see what today still needs."
           />
           {newProjectButton}
+          <Button label="Import from file" variant="plain" onPress={importFile} />
         </>
       )}
       {isOrganizing ? (
@@ -57,6 +67,13 @@ export function ProjectsScreen(): ReactNode {
       ) : (
         summaries.map((summary) => <ProjectCard key={summary.project.id} summary={summary} />)
       )}
+      <ExportReminder />
     </Screen>
+  );
+}
+
+function renderSettingsButton(): ReactNode {
+  return (
+    <IconButton icon={Settings} label="Settings" onPress={() => router.navigate('/settings')} />
   );
 }

@@ -1,10 +1,10 @@
 import { openDatabaseSync } from 'expo-sqlite';
 import type { Database, SqlValue } from '../../database/database';
 
-const DATABASE_NAME = 'weekly-stats.db';
+export const DATABASE_NAME = 'weekly-stats.db';
 
-export function openPhoneDatabase(): Database {
-  const connection = openDatabaseSync(DATABASE_NAME);
+export function openPhoneDatabase(fileName = DATABASE_NAME): Database {
+  const connection = openDatabaseSync(fileName);
   return {
     execute: (sql) => connection.execSync(sql),
     run: (sql, parameters) => connection.runSync(sql, parameters),

@@ -1,0 +1,41 @@
+import { summarizeBackup, type Backup } from '../../domain/backup';
+import { formatDataSummary } from '../../formatting/format-backup';
+import { useBackupSources, type BackupSources } from '../../hooks/use-backup-sources';
+import { useDependencies } from '../../hooks/use-dependencies';
+import { useLocale } from '../../hooks/use-locale';
+import { confirmWithoutBackup } from '../../hooks/use-recovery-backup';
+import type { BackupSource } from '../../services/import-backup';
+import { readUnmigratedDatabase, rebuildDatabase } from '../../services/recover-database';
+import { runWithRecoveryBackup } from '../../services/run-with-recovery-backup';
+import { serializeBackup } from '../../services/serialize-backup';
+
+/** Returns the actions that put a new database, filled from a backup, in place of a damaged one. */
+export function useDatabaseRebuild(onRebuilt: () => void): BackupSources {
+  const { backupStore, clock, dialogs, openDatabase, replaceDatabase } = useDependencies();
+  const locale = useLocale();
+
+  async function replaceData(backup: Backup, source: BackupSource): Promise<void> {
+    const action = await dialogs.showDialog({
+      title: 'Continue from this backup?',
+      message: `It has ${formatDataSummary(summarizeBackup(backup), locale)}.\n\nThe data that could not be opened is set aside, not deleted.`,
+      cancelLabel: 'Cancel',
+      actions: [{ label: 'Restore', isDestructive: true }],
+    });
+    if (!action) return;
+
+    const now = clock.getNow();
+    const isRebuilt = await runWithRecoveryBackup(
+      {
+        backupStore,
+        now: now.local,
+        serializeData: () =>
+          readUnmigratedDatabase(openDatabase, (database) => serializeBackup(database, now)),
+        confirmWithoutBackup: () => confirmWithoutBackup(dialogs),
+      },
+      () => rebuildDatabase(replaceDatabase, backup, source, now.local),
+    );
+    if (isRebuilt) onRebuilt();
+  }
+
+  return useBackupSources(replaceData);
+}
