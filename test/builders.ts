@@ -2,7 +2,7 @@
 import { createSqlJsDatabase, openSqlJsConnection } from '../dev/sql-js-database';
 import type { Database } from '../src/database/database';
 import { listStats } from '../src/database/stats';
-import { getWeekAt } from '../src/database/weeks';
+import { getWeekAt, markSetupDone } from '../src/database/weeks';
 import {
   createProjectDraft,
   createStatDraft,
@@ -57,6 +57,12 @@ export function seedEntry(
   note = '',
 ) {
   return addEntry(database, { statId, amountCents, at, note }, buildTimestamp(at).utc);
+}
+
+/** Creates the weeks up to `now` and answers New-week setup. */
+export function startWeekAt(database: Database, projectId: number, now: string) {
+  createMissingWeeks(database, now);
+  markSetupDone(database, getWeekAt(database, projectId, now).id);
 }
 
 /** Opens the project editor at `now`, applies `getChanges` to the draft and saves. */

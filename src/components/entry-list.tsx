@@ -7,7 +7,7 @@ import { EntryRow } from './entry-row';
 import { Screen } from './screen';
 import { spacing } from './theme';
 
-export interface EntrySection {
+interface EntrySection {
   key: string;
   heading: ReactNode;
   amountStyle: AmountStyle;

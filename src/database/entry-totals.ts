@@ -1,5 +1,6 @@
 // Aggregates over the entries table. Each query reads only the entries_by_week index.
 import type { LocalDateTime, TimeRange } from '../domain/local-date-time';
+import type { WeekStatAmount } from '../domain/week-summary';
 import type { Database } from './database';
 
 /** Sums one stat's entries in each of `ranges`, which must lie inside the week. */
@@ -34,6 +35,15 @@ export function sumEntriesThrough(
     [weekId, statId, through],
   );
   return row?.totalCents ?? 0;
+}
+
+/** Returns a row for each stat that has entries in one of the weeks. */
+export function listWeekTotals(database: Database, weekIds: number[]): WeekStatAmount[] {
+  return database.getAll<WeekStatAmount>(
+    `SELECT week_id AS weekId, stat_id AS statId, sum(amount_cents) AS cents FROM entries
+     WHERE week_id IN (SELECT value FROM json_each(?)) GROUP BY week_id, stat_id`,
+    [JSON.stringify(weekIds)],
+  );
 }
 
 export function findLatestEntryAt(

@@ -1,5 +1,6 @@
 import { formatDecimal } from '../domain/amount';
 import type { StatQuota } from '../domain/quota';
+import type { WeekStatAmount } from '../domain/week-summary';
 import type { Database } from './database';
 
 /** A missing row and a null target both mean that the stat has no quota. */
@@ -9,6 +10,14 @@ export function findQuotaCents(database: Database, weekId: number, statId: numbe
     [weekId, statId],
   );
   return row?.quotaCents ?? null;
+}
+
+export function listWeekQuotas(database: Database, weekIds: number[]): WeekStatAmount[] {
+  return database.getAll<WeekStatAmount>(
+    `SELECT week_id AS weekId, stat_id AS statId, target_cents AS cents FROM quotas
+     WHERE week_id IN (SELECT value FROM json_each(?)) AND target IS NOT NULL`,
+    [JSON.stringify(weekIds)],
+  );
 }
 
 /** Stats that are not in `quotas` keep their rows. */

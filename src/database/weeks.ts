@@ -4,6 +4,10 @@ import type { Database, SqlValue } from './database';
 
 type WeekRow = Omit<Week, 'weekendDays' | 'setupDone'> & { weekendDays: string; setupDone: number };
 
+const HAS_ENTRIES = 'EXISTS (SELECT 1 FROM entries WHERE week_id = weeks.id)';
+const HAS_QUOTA = 'EXISTS (SELECT 1 FROM quotas WHERE week_id = weeks.id AND target IS NOT NULL)';
+const IS_FULL = "date(starts_at, '+7 days') = date(ends_at)";
+
 /** Returns all weeks of a project, oldest first. */
 export function listWeeks(database: Database, projectId: number): Week[] {
   return selectWeeks(database, 'WHERE project_id = ? ORDER BY starts_at', [projectId]);
@@ -40,6 +44,42 @@ export function findPreviousWeek(database: Database, week: Week): Week | undefin
   )[0];
 }
 
+/**
+ * Returns up to `limit` weeks before `week`, newest first. A null `limit` returns all. History
+ * starts at the first week that has an entry or a quota.
+ */
+export function listHistoryWeeks(database: Database, week: Week, limit: number | null): Week[] {
+  return selectWeeks(
+    database,
+    `WHERE project_id = ? AND starts_at < ? AND starts_at >= (
+       SELECT starts_at FROM weeks
+       WHERE project_id = ? AND (${HAS_ENTRIES} OR ${HAS_QUOTA})
+       ORDER BY starts_at LIMIT 1
+     )
+     ORDER BY starts_at DESC LIMIT coalesce(?, -1)`,
+    [week.projectId, week.startsAt, week.projectId, limit],
+  );
+}
+
+/** Returns the last 4 full weeks with entries before `week`, which every average is based on. */
+export function listAveragedWeeks(database: Database, week: Week): Week[] {
+  return selectWeeks(
+    database,
+    `WHERE project_id = ? AND starts_at < ? AND ${IS_FULL} AND ${HAS_ENTRIES}
+     ORDER BY starts_at DESC LIMIT 4`,
+    [week.projectId, week.startsAt],
+  );
+}
+
+/** Returns the weeks after `week` that have entries, newest first. */
+export function listLaterWeeksWithEntries(database: Database, week: Week): Week[] {
+  return selectWeeks(
+    database,
+    `WHERE project_id = ? AND starts_at > ? AND ${HAS_ENTRIES} ORDER BY starts_at DESC`,
+    [week.projectId, week.startsAt],
+  );
+}
+
 /** Returns the range from the oldest week's start to the newest week's end. */
 export function findCoveredRange(database: Database, projectId: number): TimeRange | undefined {
   const clauses = 'WHERE project_id = ? ORDER BY starts_at';
@@ -66,6 +106,17 @@ export function updateWeekRange(database: Database, weekId: number, range: TimeR
   ]);
 }
 
+export function updateWeekendDays(
+  database: Database,
+  weekId: number,
+  weekendDays: Weekday[],
+): void {
+  database.run('UPDATE weeks SET weekend_days = ? WHERE id = ?', [
+    JSON.stringify(weekendDays),
+    weekId,
+  ]);
+}
+
 /** Updates `firstWeek` and every later week of its project. */
 export function updateWeekendDaysFrom(
   database: Database,
@@ -79,6 +130,10 @@ export function updateWeekendDaysFrom(
   ]);
 }
 
+export function markSetupDone(database: Database, weekId: number): void {
+  database.run('UPDATE weeks SET setup_done = 1 WHERE id = ?', [weekId]);
+}
+
 export function resetSetupAfter(database: Database, projectId: number, after: LocalDateTime): void {
   database.run(
     'UPDATE weeks SET setup_done = 0 WHERE project_id = ? AND starts_at > ? AND setup_done = 1',
@@ -86,24 +141,8 @@ export function resetSetupAfter(database: Database, projectId: number, after: Lo
   );
 }
 
-/** Deletes the weeks that follow both `currentWeek` and the last week with entries. */
-export function deleteTrailingEmptyWeeks(database: Database, currentWeek: Week): void {
-  database.run('DELETE FROM weeks WHERE project_id = ? AND starts_at > ?', [
-    currentWeek.projectId,
-    getLastRetainedWeek(database, currentWeek).startsAt,
-  ]);
-}
-
-/** Returns the last future week with entries, or `currentWeek` if there is none. */
-export function getLastRetainedWeek(database: Database, currentWeek: Week): Week {
-  const [futureWeek] = selectWeeks(
-    database,
-    `WHERE project_id = ? AND starts_at > ?
-       AND EXISTS (SELECT 1 FROM entries WHERE week_id = weeks.id)
-     ORDER BY starts_at DESC LIMIT 1`,
-    [currentWeek.projectId, currentWeek.startsAt],
-  );
-  return futureWeek ?? currentWeek;
+export function deleteLaterWeeks(database: Database, { projectId, startsAt }: Week): void {
+  database.run('DELETE FROM weeks WHERE project_id = ? AND starts_at > ?', [projectId, startsAt]);
 }
 
 function selectWeeks(database: Database, clauses: string, parameters: SqlValue[]): Week[] {

@@ -40,6 +40,12 @@ export function sumCents(amountsCents: number[]): number {
   return amountsCents.reduce((totalCents, amountCents) => totalCents + amountCents, 0);
 }
 
+/** Returns null for an empty list. */
+export function averageCents(amountsCents: number[], decimals: number): number | null {
+  if (amountsCents.length === 0) return null;
+  return divideCents(sumCents(amountsCents), amountsCents.length, decimals, 'nearest');
+}
+
 /** `Intl` prints negative zero as "-0". */
 function normalizeZero(cents: number): number {
   return cents === 0 ? 0 : cents;

@@ -1,3 +1,4 @@
+import { sumCents } from './amount';
 import {
   addDays,
   countCalendarDays,
@@ -63,5 +64,5 @@ export function getDefaultEntryTime(week: WeekSchedule, now: LocalDateTime): Loc
 }
 
 export function sumSlotTotals(slotTotals: SlotTotal[]): number {
-  return slotTotals.reduce((totalCents, slot) => totalCents + slot.totalCents, 0);
+  return sumCents(slotTotals.map((slot) => slot.totalCents));
 }

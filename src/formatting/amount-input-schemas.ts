@@ -36,6 +36,14 @@ export function createQuotaSchema(rules: AmountInputRules): z.ZodType<number | n
   );
 }
 
+/** Validates a list of texts in which each has its own rules, such as one amount per stat. */
+export function createListSchema<Output>(
+  itemSchemas: z.ZodType<Output, string>[],
+): z.ZodType<Output[], string[]> {
+  // z.tuple accepts any length at runtime, but its types require one that is known statically.
+  return z.tuple(itemSchemas as [z.ZodType<Output, string>]);
+}
+
 function findAmountError(cents: number | null, rules: AmountInputRules): string | null {
   const { languageTag, decimals, prefilledCents } = rules;
   if (cents === null) {

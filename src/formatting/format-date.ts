@@ -32,6 +32,11 @@ export function formatMonthDay(dateTime: LocalDateTime, locale: Locale): string 
   return formatDateFields(dateTime, { month: 'short', day: 'numeric' }, locale);
 }
 
+/** Returns "Jan 2027". */
+export function formatMonthYear(dateTime: LocalDateTime, locale: Locale): string {
+  return formatDateFields(dateTime, { year: 'numeric', month: 'short' }, locale);
+}
+
 /** Returns "Jan 6, 2027". */
 export function formatDate(dateTime: LocalDateTime, locale: Locale): string {
   return formatDateFields(dateTime, { year: 'numeric', month: 'short', day: 'numeric' }, locale);

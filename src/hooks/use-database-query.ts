@@ -1,7 +1,6 @@
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect } from 'react';
-import { closeScreen } from '../components/close-screen';
 import type { Database } from '../database/database';
 import type { LocalDateTime } from '../domain/local-date-time';
 import { useCurrentTime } from './use-current-time';
@@ -21,6 +20,7 @@ export function useDatabaseQuery<Data extends object>(
   const database = useDatabase();
   const now = useCurrentTime();
   const isFocused = useIsFocused();
+  const router = useRouter();
 
   const { data } = useQuery<Data | null>({
     queryKey: [...queryKey, now],
@@ -33,8 +33,8 @@ export function useDatabaseQuery<Data extends object>(
 
   const shouldClose = isFocused && data === null;
   useEffect(() => {
-    if (shouldClose) closeScreen();
-  }, [shouldClose]);
+    if (shouldClose) router.back();
+  }, [router, shouldClose]);
 
   return data ?? undefined;
 }

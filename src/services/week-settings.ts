@@ -1,9 +1,9 @@
 import type { Database } from '../database/database';
 import { hasWeekEntries } from '../database/entry-totals';
 import {
-  deleteTrailingEmptyWeeks,
+  deleteLaterWeeks,
   findPreviousWeek,
-  getLastRetainedWeek,
+  listLaterWeeksWithEntries,
   updateWeekendDaysFrom,
   updateWeekRange,
 } from '../database/weeks';
@@ -32,7 +32,7 @@ export function applyWeekSettings(
   }
 
   if (isSameWeekStart(project, settings)) return;
-  deleteTrailingEmptyWeeks(database, currentWeek);
+  deleteLaterWeeks(database, getLastRetainedWeek(database, currentWeek));
   if (findTransitionStart(database, currentWeek) === null) {
     updateWeekRange(database, currentWeek.id, calculateWeekRange(settings, now));
   }
@@ -47,4 +47,9 @@ export function findTransitionStart(database: Database, currentWeek: Week): Loca
   const hasHistory =
     hasWeekEntries(database, lastWeek.id) || findPreviousWeek(database, lastWeek) !== undefined;
   return hasHistory ? lastWeek.endsAt : null;
+}
+
+/** A wrong phone date can leave future weeks. Those up to the last one with entries are kept. */
+function getLastRetainedWeek(database: Database, currentWeek: Week): Week {
+  return listLaterWeeksWithEntries(database, currentWeek)[0] ?? currentWeek;
 }

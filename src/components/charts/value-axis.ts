@@ -19,8 +19,15 @@ export interface ValueAxis {
 }
 
 export const AXIS_LABEL_GAP = 6;
+/** From the plot's bottom to the center of the labels beneath it. */
+export const TIME_LABEL_OFFSET = 14;
 const AXIS_CHARACTER_WIDTH = 6.6;
+const HALF_LABEL_HEIGHT = 8;
 const TARGET_TICK_COUNT = 4;
+
+export function getPlotHeightRange(chartHeight: number): Pick<Plot, 'top' | 'bottom'> {
+  return { top: HALF_LABEL_HEIGHT, bottom: chartHeight - TIME_LABEL_OFFSET - HALF_LABEL_HEIGHT };
+}
 
 /** Scales `valuesCents` to the plot's height. Ticks finer than `decimals` are dropped. */
 export function createValueAxis(

@@ -5,10 +5,16 @@ import { toUtcDate, type LocalDateTime } from '../../domain/local-date-time';
 import { findSlot, type Slot } from '../../domain/slot';
 import type { Stat } from '../../domain/stat';
 import type { WeekReport } from '../../services/load-week-report';
-import { AXIS_LABEL_GAP, createValueAxis, type Plot, type ValueAxis } from './value-axis';
+import {
+  AXIS_LABEL_GAP,
+  createValueAxis,
+  getPlotHeightRange,
+  type Plot,
+  type ValueAxis,
+} from './value-axis';
 
-export const WEEK_CHART_HEIGHT = 208;
-const PLOT_HEIGHT_RANGE = { top: 6, bottom: WEEK_CHART_HEIGHT - 22 };
+export const WEEK_CHART_HEIGHT = 210;
+const PLOT_HEIGHT_RANGE = getPlotHeightRange(WEEK_CHART_HEIGHT);
 /** Leaves room for a marker at the week's end when there is no right axis. */
 const MIN_SIDE_MARGIN = 6;
 const DASH_LENGTH = 4;

@@ -8,14 +8,13 @@ import type { WeekReport } from '../../services/load-week-report';
 import { useCardContentWidth } from '../card';
 import { useColors, useStatColor } from '../theme';
 import { AxisLabel } from './axis-label';
+import { TIME_LABEL_OFFSET } from './value-axis';
 import {
   calculateWeekChartLayout,
   WEEK_CHART_HEIGHT,
   type SeriesLayout,
   type WeekChartLayout,
 } from './week-chart-layout';
-
-const DAY_LABEL_OFFSET = 14;
 
 export function WeekChartSvg({ report }: { report: WeekReport }): ReactNode {
   const now = useCurrentTime();
@@ -58,7 +57,7 @@ function DayColumns({ layout: { plot, columns } }: { layout: WeekChartLayout }):
         <Line x1={left} x2={right} y1={plot.bottom} y2={plot.bottom} stroke={colors.border} />
         <AxisLabel
           x={(left + right) / 2}
-          y={plot.bottom + DAY_LABEL_OFFSET}
+          y={plot.bottom + TIME_LABEL_OFFSET}
           anchor="middle"
           color={isToday ? colors.text : colors.secondaryText}
           isBold={isToday}

@@ -3,11 +3,10 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Caption } from '../../components/caption';
 import { Card } from '../../components/card';
-import { CheckboxGroup } from '../../components/chip-group';
-import { Field } from '../../components/field';
+import { DaysOffField } from '../../components/days-off-field';
 import { SelectRow } from '../../components/select-row';
 import { listWeekdayOptions, WEEKDAY_COLUMN_COUNT } from '../../components/weekday-options';
-import type { LocalDateTime, TimeRange, Weekday } from '../../domain/local-date-time';
+import type { LocalDateTime, TimeRange } from '../../domain/local-date-time';
 import { isSameWeekStart, type WeekStart } from '../../domain/project';
 import { calculateNextWeekRange } from '../../domain/week';
 import { formatDay, formatHour, formatTime, formatWeekRange } from '../../formatting/format-date';
@@ -25,15 +24,11 @@ interface WeekSettingsCardProps {
 }
 
 export function WeekSettingsCard(props: WeekSettingsCardProps): ReactNode {
-  const {
-    form: { control, trigger },
-    initialWeekStart,
-    transitionStartsAt,
-  } = props;
+  const { form, initialWeekStart, transitionStartsAt } = props;
+  const { control } = form;
   const locale = useLocale();
   const { field: day } = useController({ control, name: 'weekStartDay' });
   const { field: hour } = useController({ control, name: 'weekStartHour' });
-  const { field: weekend, fieldState } = useController({ control, name: 'weekendDays' });
 
   const weekStart = { weekStartDay: day.value, weekStartHour: hour.value };
   const weekdayChips = {
@@ -44,12 +39,6 @@ export function WeekSettingsCard(props: WeekSettingsCardProps): ReactNode {
     options: HOURS.map((value) => ({ value, label: formatHour(value, locale) })),
     columnCount: 3,
   };
-
-  // Save scrolls only to text fields with errors, so this field is validated as it changes.
-  function handleWeekendChange(weekendDays: Weekday[]): void {
-    weekend.onChange(weekendDays);
-    void trigger('weekendDays');
-  }
 
   return (
     <Card>
@@ -65,14 +54,12 @@ export function WeekSettingsCard(props: WeekSettingsCardProps): ReactNode {
       {transitionStartsAt !== null && !isSameWeekStart(initialWeekStart, weekStart) && (
         <TransitionPreview range={calculateNextWeekRange(weekStart, transitionStartsAt)} />
       )}
-      <Field label="Weekend days" errorMessage={fieldState.error?.message}>
-        <CheckboxGroup
-          {...weekdayChips}
-          label="Weekend days"
-          values={weekend.value}
-          onChange={handleWeekendChange}
-        />
-      </Field>
+      <DaysOffField
+        form={form}
+        name="weekendDays"
+        label="Weekend days"
+        weekdays={MONDAY_TO_SUNDAY}
+      />
       <Caption>Quotas are spread over the other days, your working days.</Caption>
     </Card>
   );

@@ -1,0 +1,1 @@
+export { EditWeekScreen as default } from '../../features/week-plan/edit-week-screen';

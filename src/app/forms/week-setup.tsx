@@ -1,0 +1,1 @@
+export { WeekSetupScreen as default } from '../../features/week-plan/week-setup-screen';
