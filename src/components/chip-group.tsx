@@ -4,6 +4,17 @@ import { AppText } from './app-text';
 import { MIN_TOUCH_SIZE, radius, spacing, useColors } from './theme';
 import { Touchable } from './touchable';
 
+const VARIANTS = {
+  filled: {
+    checked: { background: 'accent', text: 'onAccent' },
+    unchecked: { background: 'accentSurface', text: 'accent' },
+  },
+  quiet: {
+    checked: { background: 'border', text: 'text' },
+    unchecked: { background: 'background', text: 'secondaryText' },
+  },
+} as const;
+
 export interface ChipOption<Value> {
   value: Value;
   label: string;
@@ -16,6 +27,8 @@ interface ChipGroupProps<Value> {
   options: ChipOption<Value>[];
   /** Aligns many chips in this many columns, or in fewer at large font scales. */
   columnCount?: number;
+  /** `quiet` is for a second switch beneath a `filled` one. */
+  variant?: keyof typeof VARIANTS;
 }
 
 interface ChipsProps<Value> extends ChipGroupProps<Value> {
@@ -52,7 +65,7 @@ export function CheckboxGroup<Value>({
 }
 
 function Chips<Value>(props: ChipsProps<Value>): ReactNode {
-  const { label, options, columnCount, role, checkedValues, onPress } = props;
+  const { label, options, columnCount, variant = 'filled', role, checkedValues, onPress } = props;
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const cellStyle = columnCount
@@ -63,6 +76,7 @@ function Chips<Value>(props: ChipsProps<Value>): ReactNode {
     <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={styles.group}>
       {options.map((option, index) => {
         const isChecked = checkedValues.includes(option.value);
+        const { background, text } = VARIANTS[variant][isChecked ? 'checked' : 'unchecked'];
         return (
           <Touchable
             key={index}
@@ -72,13 +86,8 @@ function Chips<Value>(props: ChipsProps<Value>): ReactNode {
             onPress={() => onPress(option.value)}
             style={[styles.cell, cellStyle]}
           >
-            <View
-              style={[
-                styles.chip,
-                { backgroundColor: isChecked ? colors.accent : colors.accentSurface },
-              ]}
-            >
-              <AppText variant="label" color={isChecked ? 'onAccent' : 'accent'} align="center">
+            <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+              <AppText variant="label" color={text} align="center">
                 {option.label}
               </AppText>
             </View>

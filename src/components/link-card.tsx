@@ -12,7 +12,7 @@ interface LinkCardProps {
   /** What a screen reader says for `children`, one sentence each. */
   spokenDetails: string[];
   onPress: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A card that opens another screen. */

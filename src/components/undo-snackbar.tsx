@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSetUndoAction, type UndoAction } from '../hooks/use-undo';
 import { AppText } from './app-text';
@@ -11,7 +11,12 @@ export function UndoSnackbar({ action }: { action: UndoAction }): ReactNode {
   const colors = useColors();
   const setUndoAction = useSetUndoAction();
 
+  const revertedActionRef = useRef<UndoAction>(null);
+
   function handleUndo(): void {
+    // A second tap can arrive before the snackbar is removed.
+    if (revertedActionRef.current === action) return;
+    revertedActionRef.current = action;
     setUndoAction(null);
     action.revertChange();
   }

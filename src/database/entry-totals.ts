@@ -22,6 +22,15 @@ export function listRangeTotals<Range extends TimeRange>(
   return ranges.map((range, index) => ({ ...range, totalCents: rows[index]?.totalCents ?? 0 }));
 }
 
+export function sumEntriesInRange(
+  database: Database,
+  weekId: number,
+  statId: number,
+  range: TimeRange,
+): number {
+  return listRangeTotals(database, weekId, statId, [range])[0]?.totalCents ?? 0;
+}
+
 /** Sums one stat's entries from the week's start up to and including `through`. */
 export function sumEntriesThrough(
   database: Database,

@@ -80,6 +80,11 @@ export function isMidnight(dateTime: LocalDateTime): boolean {
   return getTimePart(dateTime) === '00:00:00';
 }
 
+/** True if `range` can be named by dates alone, without times. */
+export function hasWholeDays(range: TimeRange): boolean {
+  return isMidnight(range.startsAt) && isMidnight(range.endsAt);
+}
+
 export function isInRange(dateTime: LocalDateTime, range: TimeRange): boolean {
   return range.startsAt <= dateTime && dateTime < range.endsAt;
 }

@@ -1,7 +1,7 @@
 import {
   addDays,
   getDatePart,
-  isMidnight,
+  hasWholeDays,
   setHour,
   toUtcDate,
   type LocalDateTime,
@@ -65,13 +65,12 @@ export function formatWeekdayTime(dateTime: LocalDateTime, locale: Locale): stri
  * week lies in another year than `now`.
  */
 export function formatWeekRange(week: TimeRange, now: LocalDateTime, locale: Locale): string {
-  const hasWholeDays = isMidnight(week.startsAt) && isMidnight(week.endsAt);
-  const lastDate = hasWholeDays ? addDays(week.endsAt, -1) : week.endsAt;
+  const lastDate = hasWholeDays(week) ? addDays(week.endsAt, -1) : week.endsAt;
   const isCurrentYear = toUtcDate(lastDate).getUTCFullYear() === toUtcDate(now).getUTCFullYear();
   const start = formatMonthDay(week.startsAt, locale);
   const end = isCurrentYear ? formatMonthDay(lastDate, locale) : formatDate(lastDate, locale);
 
-  if (!hasWholeDays) {
+  if (!hasWholeDays(week)) {
     return `${start}, ${formatTime(week.startsAt, locale)} – ${end}, ${formatTime(week.endsAt, locale)}`;
   }
   return getDatePart(week.startsAt) === getDatePart(lastDate) ? end : `${start} – ${end}`;

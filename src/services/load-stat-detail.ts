@@ -5,6 +5,7 @@ import { findWeek } from '../database/weeks';
 import type { Entry } from '../domain/entry';
 import { isInRange, type LocalDateTime } from '../domain/local-date-time';
 import type { SlotTotal } from '../domain/slot';
+import { loadOutlook, type Outlook } from './load-outlook';
 import {
   loadStatReport,
   loadWeekContext,
@@ -21,6 +22,8 @@ export interface StatDetail extends WeekContext {
   report: StatReport;
   /** The started slots and any later ones with entries, newest first. */
   days: SlotEntries[];
+  /** Null outside the current week. */
+  outlook: Outlook | null;
 }
 
 export function loadStatDetail(
@@ -41,5 +44,6 @@ export function loadStatDetail(
     .filter(({ slot, entries }) => slot.startsAt <= now || entries.length > 0)
     .reverse();
 
-  return { ...context, report, days };
+  const outlook = context.progress && loadOutlook(database, week, report, now);
+  return { ...context, report, days, outlook };
 }

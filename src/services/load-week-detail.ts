@@ -8,6 +8,7 @@ import { loadWeekReport, type WeekReport } from './load-week-report';
 import { loadWeekSummaries } from './load-week-summaries';
 
 export interface WeekDetail extends WeekReport {
+  summary: WeekSummary;
   statEntries: { result: StatResult; entries: Entry[] }[];
 }
 
@@ -33,5 +34,5 @@ export function loadWeekDetail(
     result,
     entries: listEntries(database, weekId, result.stat.id),
   }));
-  return { ...loadWeekReport(database, summary.week, stats, now), statEntries };
+  return { ...loadWeekReport(database, summary.week, stats, now), summary, statEntries };
 }

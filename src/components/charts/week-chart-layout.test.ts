@@ -74,13 +74,22 @@ it('draws no pace line without a quota', () => {
   expect(calculateLayout([{}]).series[0].pacePath).toBeNull();
 });
 
-it('interleaves the dashes of the pace lines', () => {
+it('interleaves the dashes of coinciding pace lines', () => {
   const { series } = calculateLayout([{ quotaCents: 10_00 }, { quotaCents: 500_00 }]);
 
   expect(series.map(({ paceDashArray }) => paceDashArray)).toEqual([
     [0, 0, 4, 10],
     [0, 7, 4, 3],
   ]);
+});
+
+it('does not interleave the dashes of pace lines at different heights', () => {
+  const { series } = calculateLayout([
+    { quotaCents: 10_00 },
+    { quotaCents: 5_00, amountsCents: [9_00] },
+  ]);
+
+  expect(series[1].paceDashArray).toEqual([0, 0, 4, 3]);
 });
 
 it('marks the total that is expected by the end of today', () => {

@@ -69,7 +69,9 @@ export function calculateWeekChartLayout(
     [plot.left, plot.right],
   );
   const scaleX = (at: LocalDateTime): number => timeScale(toUtcDate(at));
-  const pacedReports = scaledReports.filter((report) => report.quotaCents !== null);
+  const quotaYs = scaledReports.map(({ axis, quotaCents }) =>
+    Math.round(axis.scaleY(quotaCents ?? 0)),
+  );
   const todayEndsAt = findSlot(slots, now)?.endsAt;
 
   const series = scaledReports.map((report, index): SeriesLayout => {
@@ -87,7 +89,7 @@ export function calculateWeekChartLayout(
       totalPath: createLinearPath(totalPositions) ?? '',
       endPosition: totalPositions.at(-1),
       pacePath: createStepPath(pacePoints.map(toPosition)),
-      paceDashArray: createDashArray(pacedReports.indexOf(report), pacedReports.length),
+      paceDashArray: createDashArray(index, quotaYs),
       paceMarker: pacePoints.filter(({ at }) => at === todayEndsAt).map(toPosition)[0],
     };
   });
@@ -128,10 +130,13 @@ function positionAxis(
 }
 
 /**
- * Pace lines of stats under quota coincide, so their dashes interleave. The offset is a leading
- * gap because Android does not scale `strokeDashoffset`.
+ * Pace lines that end at the same height coincide, as those of all stats under quota do, so their
+ * dashes interleave. The offset is a leading gap because Android does not scale `strokeDashoffset`.
  */
-function createDashArray(lineIndex: number, lineCount: number): number[] {
+function createDashArray(seriesIndex: number, quotaYs: number[]): number[] {
+  const isCoinciding = (quotaY: number): boolean => quotaY === quotaYs[seriesIndex];
+  const lineCount = quotaYs.filter(isCoinciding).length;
+  const lineIndex = quotaYs.slice(0, seriesIndex).filter(isCoinciding).length;
   const period = DASH_LENGTH + DASH_GAP;
   return [0, lineIndex * period, DASH_LENGTH, (lineCount - lineIndex) * period - DASH_LENGTH];
 }

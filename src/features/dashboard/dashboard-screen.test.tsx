@@ -85,6 +85,17 @@ it("spells money in the phone's locale and the project's currency", async () => 
   expect(screen.getByText('1.234,50 €')).toBeVisible();
 });
 
+it("shows last week's total through the end of the same day", async () => {
+  const { statId } = seedProject(database);
+  seedEntry(database, statId, 3_00, '2026-12-28T10:00:00');
+  seedEntry(database, statId, 4_00, '2026-12-29T23:59:59');
+  seedEntry(database, statId, 50_00, '2026-12-30T00:00:00');
+
+  await renderDashboard(database, TUESDAY);
+
+  expect(screen.getByText('Last week through Tue: 7')).toBeVisible();
+});
+
 it('says how to add stats to a project without any', async () => {
   seedProject(database, { stats: [] });
 

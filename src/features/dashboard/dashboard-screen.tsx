@@ -1,6 +1,7 @@
 import { router, Stack } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
+import { Button } from '../../components/button';
 import { WeekChart } from '../../components/charts/week-chart';
 import { EmptyState } from '../../components/empty-state';
 import { HeaderButton } from '../../components/header-button';
@@ -8,6 +9,7 @@ import { Screen } from '../../components/screen';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useIdParameter } from '../../hooks/use-id-parameter';
 import { loadDashboard } from '../../services/load-dashboard';
+import { DashboardLinks } from './dashboard-links';
 import { StatCard } from './stat-card';
 import { WeekHeading } from './week-heading';
 
@@ -30,15 +32,25 @@ export function DashboardScreen(): ReactNode {
     );
   }
 
+  const dayTotalsButton = (
+    <Button
+      label="Enter day totals"
+      onPress={() => router.navigate(`/forms/day-totals?projectId=${projectId}`)}
+    />
+  );
+
   return (
-    <Screen>
+    <Screen footer={hasStats && dayTotalsButton}>
       <Stack.Screen options={{ title: dashboard.project.name, headerRight: renderEditButton }} />
       <WeekHeading dashboard={dashboard} />
       {dashboard.statReports.map((report) => (
         <StatCard key={report.stat.id} dashboard={dashboard} report={report} />
       ))}
       {hasStats ? (
-        <WeekChart title="This week" report={dashboard} />
+        <>
+          <WeekChart title="This week" report={dashboard} />
+          <DashboardLinks dashboard={dashboard} />
+        </>
       ) : (
         <EmptyState
           icon={ChartLine}

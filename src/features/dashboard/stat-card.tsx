@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Caption } from '../../components/caption';
 import { Card } from '../../components/card';
 import { PaceText } from '../../components/pace-text';
 import { ProgressBar } from '../../components/progress-bar';
@@ -11,9 +12,9 @@ import { spacing, useColors } from '../../components/theme';
 import { TotalText } from '../../components/total-text';
 import { Touchable } from '../../components/touchable';
 import { formatAmount, formatSpokenProgress, getAmountStyle } from '../../formatting/format-amount';
+import { formatWeekday } from '../../formatting/format-date';
 import { useLocale } from '../../hooks/use-locale';
-import type { Dashboard } from '../../services/load-dashboard';
-import type { StatReport } from '../../services/load-week-report';
+import type { Dashboard, DashboardStatReport } from '../../services/load-dashboard';
 import { AddButtons } from './add-buttons';
 
 /** An estimate for the total's type. The buttons move down only if the total would not fit. */
@@ -22,11 +23,11 @@ const MIN_SUMMARY_WIDTH = 96;
 
 interface StatCardProps {
   dashboard: Dashboard;
-  report: StatReport;
+  report: DashboardStatReport;
 }
 
 export function StatCard({ dashboard, report }: StatCardProps): ReactNode {
-  const { stat, totalCents } = report;
+  const { stat, totalCents, lastWeek } = report;
   const colors = useColors();
   const locale = useLocale();
   const { fontScale } = useWindowDimensions();
@@ -62,6 +63,12 @@ export function StatCard({ dashboard, report }: StatCardProps): ReactNode {
         </SplitRow>
         <ProgressBar statTotal={report} progress={dashboard.progress} />
         <PaceText report={report} amountStyle={amountStyle} />
+        {lastWeek && (
+          <Caption>
+            Last week through {formatWeekday(lastWeek.weekday, 'short', locale)}:{' '}
+            {formatAmount(lastWeek.totalCents, amountStyle)}
+          </Caption>
+        )}
       </Card>
     </Touchable>
   );

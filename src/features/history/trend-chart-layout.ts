@@ -22,6 +22,7 @@ const MAX_WEEK_COUNT_WITHOUT_YEAR = 26;
 
 export interface TrendChartLayout {
   plot: Plot;
+  columnWidth: number;
   valueTicks: ValueAxis['ticks'];
   timeTicks: { x: number; label: string }[];
   /** One path for all bars, since Android draws each SVG element separately. */
@@ -70,6 +71,7 @@ export function calculateTrendChartLayout(
 
   return {
     plot,
+    columnWidth,
     valueTicks: axis.ticks,
     timeTicks: listTimeLabels(points, columnWidth, locale).map(({ index, label }) => ({
       x: scaleX(index),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, type GestureResponderEvent } from 'react-native';
-import { G, Line, Path, Svg } from 'react-native-svg';
+import { Circle, G, Line, Path, Svg } from 'react-native-svg';
 import { useCardContentWidth } from '../../components/card';
 import { AxisLabel } from '../../components/charts/axis-label';
 import { AXIS_LABEL_GAP, TIME_LABEL_OFFSET } from '../../components/charts/value-axis';
@@ -34,7 +34,6 @@ export function TrendChart({
   const width = useCardContentWidth();
   const chartLeft = (useWindowDimensions().width - width) / 2;
   const layout = calculateTrendChartLayout(trend.points, trend.stat.decimals, width, locale);
-  const selectedX = layout.getCenterX(selectedIndex);
 
   // `locationX` is relative to whichever SVG child was hit. A screen reader's tap has no position.
   function handlePress({ nativeEvent: { pageX } }: GestureResponderEvent): void {
@@ -50,16 +49,7 @@ export function TrendChart({
     >
       <Svg width={width} height={TREND_CHART_HEIGHT} pointerEvents="none">
         <Axes layout={layout} />
-        {selectedIndex !== -1 && (
-          <Line
-            x1={selectedX}
-            x2={selectedX}
-            y1={0}
-            y2={layout.plot.bottom + 5}
-            stroke={colors.secondaryText}
-            strokeWidth={2}
-          />
-        )}
+        {selectedIndex !== -1 && <Selection layout={layout} index={selectedIndex} />}
         <Path d={layout.finishedBarsPath} fill={statColor} />
         <Path
           d={layout.unfinishedBarPath}
@@ -71,6 +61,25 @@ export function TrendChart({
         <Path d={layout.quotaPath} stroke={colors.text} strokeWidth={2} />
       </Svg>
     </Pressable>
+  );
+}
+
+/** The dot keeps the selection visible when columns are narrower than a point. */
+function Selection({ layout, index }: { layout: TrendChartLayout; index: number }): ReactNode {
+  const colors = useColors();
+  const x = layout.getCenterX(index);
+  return (
+    <G>
+      <Line
+        x1={x}
+        x2={x}
+        y1={0}
+        y2={layout.plot.bottom}
+        stroke={colors.border}
+        strokeWidth={Math.max(layout.columnWidth, 2)}
+      />
+      <Circle cx={x} cy={layout.plot.top} r={3} fill={colors.text} />
+    </G>
   );
 }
 

@@ -31,6 +31,7 @@ export function TrendsTab({ projectId, tabSwitch }: TrendsTabProps): ReactNode {
       {tabSwitch}
       <RadioGroup
         label="Period"
+        variant="quiet"
         options={PERIOD_OPTIONS}
         value={weekCount}
         onChange={setWeekCount}

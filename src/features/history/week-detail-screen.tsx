@@ -72,13 +72,17 @@ export function WeekDetailScreen(): ReactNode {
 function WeekOverview({ detail }: { detail: WeekDetail }): ReactNode {
   const now = useCurrentTime();
   const locale = useLocale();
+  const { hasEntries, statResults } = detail.summary;
   return (
     <>
       <Card>
         <AppText role="heading" variant="strong">
           {formatWeekRange(detail.week, now, locale)}
         </AppText>
-        {detail.statEntries.map(({ result }) => (
+        {!hasEntries && (
+          <Caption>Nothing logged, so this week counts as neither hit nor missed.</Caption>
+        )}
+        {statResults.map((result) => (
           <StatResultRow key={result.stat.id} project={detail.project} result={result} />
         ))}
       </Card>

@@ -11,6 +11,7 @@ import { formatWeekRange } from '../../formatting/format-date';
 import { useCurrentTime } from '../../hooks/use-current-time';
 import { useLocale } from '../../hooks/use-locale';
 import type { StatDetail } from '../../services/load-stat-detail';
+import { OutlookCard } from './outlook-card';
 
 interface StatSummaryProps {
   detail: StatDetail;
@@ -18,16 +19,25 @@ interface StatSummaryProps {
 }
 
 export function StatSummary({ detail, amountStyle }: StatSummaryProps): ReactNode {
-  const { week, progress, report } = detail;
+  const { week, progress, report, outlook } = detail;
   const now = useCurrentTime();
   const locale = useLocale();
   return (
-    <Card style={styles.card}>
-      <Caption>{formatWeekRange(week, now, locale)}</Caption>
-      <TotalText statTotal={report} amountStyle={amountStyle} />
-      <ProgressBar statTotal={report} progress={progress} />
-      <PaceText report={report} amountStyle={amountStyle} />
-    </Card>
+    <>
+      <Card style={styles.card}>
+        <Caption>{formatWeekRange(week, now, locale)}</Caption>
+        <TotalText statTotal={report} amountStyle={amountStyle} />
+        <ProgressBar statTotal={report} progress={progress} />
+        <PaceText report={report} amountStyle={amountStyle} />
+      </Card>
+      {outlook && (
+        <OutlookCard
+          outlook={outlook}
+          quotaKind={report.stat.quotaKind}
+          amountStyle={amountStyle}
+        />
+      )}
+    </>
   );
 }
 

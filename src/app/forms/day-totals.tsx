@@ -1,0 +1,1 @@
+export { DayTotalsScreen as default } from '../../features/day-totals/day-totals-screen';

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Caption } from '../../components/caption';
+import { LinkCard } from '../../components/link-card';
+import { formatWeekday } from '../../formatting/format-date';
+import { useLocale } from '../../hooks/use-locale';
+import type { Dashboard } from '../../services/load-dashboard';
+
+/** Occasional actions, below the chart so that the top of the dashboard stays calm. */
+export function DashboardLinks({
+  dashboard: { week, slots },
+}: {
+  dashboard: Dashboard;
+}): ReactNode {
+  const locale = useLocale();
+  const daysOff = slots
+    .filter((slot) => !slot.isWorking)
+    .map((slot) => formatWeekday(slot.weekday, 'long', locale));
+  const daysOffDetail = daysOff.length === 0 ? 'None' : daysOff.join(', ');
+
+  return (
+    <>
+      <LinkCard
+        title="Days off this week"
+        spokenDetails={[daysOffDetail]}
+        onPress={() => router.navigate(`/forms/edit-week?weekId=${week.id}`)}
+      >
+        <Caption>{daysOffDetail}</Caption>
+      </LinkCard>
+      <LinkCard
+        title="Import or export a spreadsheet"
+        spokenDetails={[]}
+        onPress={() => router.navigate(`/projects/${week.projectId}/spreadsheets`)}
+      />
+    </>
+  );
+}

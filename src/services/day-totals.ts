@@ -1,0 +1,91 @@
+import type { Database } from '../database/database';
+import { insertEntry } from '../database/entries';
+import { sumEntriesInRange } from '../database/entry-totals';
+import { findProject } from '../database/projects';
+import { runTransaction } from '../database/run-transaction';
+import { listActiveStats } from '../database/stats';
+import { findWeekAt, getWeekAt } from '../database/weeks';
+import type { Entry } from '../domain/entry';
+import {
+  setHour,
+  type LocalDateTime,
+  type TimeRange,
+  type Timestamp,
+} from '../domain/local-date-time';
+import type { Project } from '../domain/project';
+import { findSlot, getEntryTime, listSlots, type Slot } from '../domain/slot';
+import type { Stat } from '../domain/stat';
+import { loadRecentSlots } from './load-recent-slots';
+
+export interface DayTotal {
+  stat: Stat;
+  loggedCents: number;
+  /** Logged on the slot's date before the slot starts. A till's total for the date includes it. */
+  earlierCents: number;
+}
+
+export interface DayTotals {
+  project: Project;
+  slot: Slot;
+  recentSlots: Slot[];
+  totals: DayTotal[];
+}
+
+export interface DayTotalsInput {
+  projectId: number;
+  slot: TimeRange;
+  /** A null total leaves the stat as it is. */
+  totals: { statId: number; totalCents: number | null }[];
+}
+
+/** Returns what is logged in the slot that contains `at`. */
+export function loadDayTotals(
+  database: Database,
+  projectId: number,
+  at: LocalDateTime,
+  now: LocalDateTime,
+): DayTotals | null {
+  const project = findProject(database, projectId);
+  const week = findWeekAt(database, projectId, at);
+  const slot = week && findSlot(listSlots(week), at);
+  if (!project || !slot) return null;
+
+  // Before a week's first slot, these hours belong to the previous week.
+  const earlierRange = { startsAt: setHour(slot.startsAt, 0), endsAt: slot.startsAt };
+  const earlierWeek = findWeekAt(database, projectId, earlierRange.startsAt);
+  const totals = listActiveStats(database, projectId).map((stat) => ({
+    stat,
+    loggedCents: sumEntriesInRange(database, week.id, stat.id, slot),
+    earlierCents: earlierWeek
+      ? sumEntriesInRange(database, earlierWeek.id, stat.id, earlierRange)
+      : 0,
+  }));
+
+  const recentSlots = loadRecentSlots(database, getWeekAt(database, projectId, now), now);
+  return { project, slot, recentSlots, totals };
+}
+
+/** Adds the difference between each total and what is logged, and returns the added entries. */
+export function saveDayTotals(
+  database: Database,
+  { projectId, slot, totals }: DayTotalsInput,
+  now: Timestamp,
+): Entry[] {
+  return runTransaction(database, () => {
+    const weekId = getWeekAt(database, projectId, slot.startsAt).id;
+    const sharedFields = {
+      weekId,
+      at: getEntryTime(slot, now.local),
+      note: '',
+      createdAt: now.utc,
+    };
+
+    return totals.flatMap(({ statId, totalCents }) => {
+      if (totalCents === null) return [];
+      const amountCents = totalCents - sumEntriesInRange(database, weekId, statId, slot);
+      return amountCents === 0
+        ? []
+        : [insertEntry(database, { ...sharedFields, statId, amountCents })];
+    });
+  });
+}
