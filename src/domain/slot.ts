@@ -1,14 +1,18 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { sumCents } from './amount';
 import {
   addDays,
   countCalendarDays,
   getWeekday,
   isInRange,
+  toUtcDate,
   type LocalDateTime,
   type TimeRange,
   type Weekday,
 } from './local-date-time';
 import type { WeekSchedule } from './week';
+
+const CLOSING_HOUR_COUNT = 3;
 
 /** One business day. Its weekday is that of the date it starts on. */
 export interface Slot extends TimeRange {
@@ -49,6 +53,14 @@ export function countWorkingSlots(slots: Slot[]): number {
 /** Returns the finished slots and the current one. */
 export function listStartedSlots<T extends Slot>(slots: T[], now: LocalDateTime): T[] {
   return slots.filter((slot) => slot.startsAt <= now);
+}
+
+/** True in a slot's first hours, when an owner is often still closing the previous one. */
+export function isEarlyInSlot(slot: TimeRange, now: LocalDateTime): boolean {
+  return (
+    isInRange(now, slot) &&
+    differenceInHours(toUtcDate(now), toUtcDate(slot.startsAt)) < CLOSING_HOUR_COUNT
+  );
 }
 
 /** Returns the time of an entry for `slot`: `now` in the current slot, and otherwise its start. */

@@ -11,6 +11,7 @@ import {
 import type { Locale } from '../domain/locale';
 import { getDateTimeFormat } from './intl-cache';
 
+const NO_BREAK_SPACE = '\u00A0';
 const REFERENCE_SUNDAY = '2023-01-01T00:00:00';
 
 /** Returns "Wednesday", "Wed" or "W". */
@@ -47,7 +48,10 @@ export function formatTime(dateTime: LocalDateTime, locale: Locale): string {
   const hourOptions: Intl.DateTimeFormatOptions = locale.is24HourClock
     ? { hour: '2-digit', hourCycle: 'h23' }
     : { hour: 'numeric', hourCycle: 'h12' };
-  return formatDateFields(dateTime, { ...hourOptions, minute: '2-digit' }, locale);
+  return formatDateFields(dateTime, { ...hourOptions, minute: '2-digit' }, locale).replace(
+    ' ',
+    NO_BREAK_SPACE,
+  );
 }
 
 export function formatHour(hour: number, locale: Locale): string {

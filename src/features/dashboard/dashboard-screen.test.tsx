@@ -60,6 +60,18 @@ it("names the deadline of today's need when days do not start at midnight", asyn
   expect(screen.getByText(/by Mon 14:00/)).toBeVisible();
 });
 
+it.each([
+  [0, '2027-01-06T10:00:00', 'Working day 3 of 5'],
+  [0, '2027-01-09T10:00:00', 'Day off'],
+  [14, '2027-01-11T10:00:00', '5 of 5 working days done'],
+])('with days from hour %d, describes %s as "%s"', async (weekStartHour, now, expectedText) => {
+  seedProject(database, { weekStartHour, createdAt: now });
+
+  await renderDashboard(database, now);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
 it('never rounds a total to the decimals of its stat', async () => {
   const { statId } = seedProject(database, { stats: [{ decimals: 0, quotaCents: 10_00 }] });
   seedEntry(database, statId, 9_60, MONDAY);

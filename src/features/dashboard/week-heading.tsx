@@ -6,7 +6,9 @@ import { Button } from '../../components/button';
 import { Caption } from '../../components/caption';
 import { SplitRow } from '../../components/row';
 import { spacing } from '../../components/theme';
-import { findSlot } from '../../domain/slot';
+import { hasWholeDays, type LocalDateTime } from '../../domain/local-date-time';
+import { calculateWeekProgress } from '../../domain/pace';
+import { findSlot, type Slot } from '../../domain/slot';
 import { formatWeekdayTime, formatWeekRange } from '../../formatting/format-date';
 import { useCurrentTime } from '../../hooks/use-current-time';
 import { useLocale } from '../../hooks/use-locale';
@@ -15,22 +17,19 @@ import type { Dashboard } from '../../services/load-dashboard';
 const MIN_TEXT_WIDTH = 160;
 
 export function WeekHeading({ dashboard }: { dashboard: Dashboard }): ReactNode {
-  const { week, slots, progress, paceDeadline } = dashboard;
+  const { week, slots, paceDeadline } = dashboard;
   const now = useCurrentTime();
   const locale = useLocale();
   const { fontScale } = useWindowDimensions();
-  const dayText =
-    progress && findSlot(slots, now)?.isWorking
-      ? `Working day ${progress.startedWorkingSlotCount} of ${progress.workingSlotCount}`
-      : 'Day off';
-  const deadlineText =
-    paceDeadline === null ? '' : ` · due by ${formatWeekdayTime(paceDeadline, locale)}`;
 
   return (
     <SplitRow>
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="label">{formatWeekRange(week, now, locale)}</AppText>
-        <Caption>{dayText + deadlineText}</Caption>
+        <Caption>{formatDayProgress(slots, now)}</Caption>
+        {paceDeadline !== null && (
+          <Caption>Today’s need is due by {formatWeekdayTime(paceDeadline, locale)}</Caption>
+        )}
       </View>
       <Button
         label="History"
@@ -41,6 +40,18 @@ export function WeekHeading({ dashboard }: { dashboard: Dashboard }): ReactNode 
   );
 }
 
+function formatDayProgress(slots: Slot[], now: LocalDateTime): string {
+  const { startedWorkingSlotCount, workingSlotCount } = calculateWeekProgress(slots, now);
+  const today = findSlot(slots, now);
+  if (!today || today.isWorking)
+    return `Working day ${startedWorkingSlotCount} of ${workingSlotCount}`;
+
+  // With a 14:00 start, Sunday's slot covers Monday morning, when "Day off" would read as wrong.
+  return hasWholeDays(today)
+    ? 'Day off'
+    : `${startedWorkingSlotCount} of ${workingSlotCount} working days done`;
+}
+
 const styles = StyleSheet.create({
-  text: { flex: 1, paddingStart: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, paddingStart: spacing.xs },
 });

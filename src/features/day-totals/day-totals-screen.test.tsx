@@ -131,6 +131,18 @@ describe.each([
   });
 });
 
+it.each([
+  ['04:20', 1],
+  ['07:00', 0],
+])('at %s shows %d hints that a new day began at 04:00', async (time, expectedCount) => {
+  seedProject(database, { weekStartHour: 4 });
+  await renderDashboard(database, `2027-01-10T${time}:00`);
+
+  await pressButton('Enter day totals');
+
+  expect(screen.queryAllByText(/^A new day began at 04:00/)).toHaveLength(expectedCount);
+});
+
 it("offers yesterday on the week's first day", async () => {
   const now = '2027-01-11T08:00:00';
   startWeekAt(database, seedProject(database).projectId, now);

@@ -7,8 +7,13 @@ import { FormScreen } from '../../components/form-screen';
 import { Grid, GridCell } from '../../components/grid';
 import { hasWholeDays, isInRange, type LocalDateTime } from '../../domain/local-date-time';
 import type { Locale } from '../../domain/locale';
-import type { Slot } from '../../domain/slot';
-import { formatDay, formatWeekday, formatWeekdayTime } from '../../formatting/format-date';
+import { isEarlyInSlot, type Slot } from '../../domain/slot';
+import {
+  formatDay,
+  formatTime,
+  formatWeekday,
+  formatWeekdayTime,
+} from '../../formatting/format-date';
 import { useCurrentTime } from '../../hooks/use-current-time';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useAddEntries } from '../../hooks/use-entry-mutations';
@@ -52,6 +57,12 @@ function DayTotalsSheet({ data, onDayChange }: DayTotalsSheetProps): ReactNode {
         <AppText role="heading" variant="strong">
           {formatPeriod(slot, now, locale)}
         </AppText>
+        {isEarlyInSlot(slot, now) && recentSlots.length > 1 && (
+          <AppText variant="label" color="behind">
+            A new day began at {formatTime(slot.startsAt, locale)}. To close the day before, pick it
+            above.
+          </AppText>
+        )}
         <Grid>
           {totals.map((total, index) => (
             <GridCell key={total.stat.id}>

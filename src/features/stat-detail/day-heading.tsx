@@ -4,10 +4,10 @@ import { Caption } from '../../components/caption';
 import { openNewEntry } from '../../components/open-new-entry';
 import { SplitRow } from '../../components/row';
 import { Touchable } from '../../components/touchable';
-import { isInRange } from '../../domain/local-date-time';
+import { hasWholeDays, isInRange } from '../../domain/local-date-time';
 import { getEntryTime } from '../../domain/slot';
 import { formatAmount, type AmountStyle } from '../../formatting/format-amount';
-import { formatDay } from '../../formatting/format-date';
+import { formatDay, formatWeekdayTime } from '../../formatting/format-date';
 import { useCurrentTime } from '../../hooks/use-current-time';
 import { useLocale } from '../../hooks/use-locale';
 import type { SlotEntries } from '../../services/load-stat-detail';
@@ -27,9 +27,10 @@ export function DayHeading({
   const now = useCurrentTime();
   const locale = useLocale();
   const date = formatDay(slot.startsAt, locale);
+  const todayText = hasWholeDays(slot) ? date : `since ${formatWeekdayTime(slot.startsAt, locale)}`;
   const title = (
     <AppText role="heading" variant="label" color="secondaryText">
-      {isInRange(now, slot) ? `Today · ${date}` : date}
+      {isInRange(now, slot) ? `Today · ${todayText}` : date}
     </AppText>
   );
 

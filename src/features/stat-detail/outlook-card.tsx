@@ -29,7 +29,7 @@ export function OutlookCard({ outlook, quotaKind, amountStyle }: OutlookCardProp
     const days = slots.map((slot) =>
       isInRange(now, slot) ? 'today' : formatWeekday(slot.weekday, 'short', locale),
     );
-    const unit = slots.length === 1 ? 'for the day' : 'a day';
+    const unit = slots.length === 1 ? 'in total' : 'a day';
     return `${formatQuota(targetCents, quotaKind, amountStyle)} ${unit} (${days.join(', ')})`;
   }
 
