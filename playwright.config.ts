@@ -30,6 +30,7 @@ export default defineConfig({
   webServer: {
     command: `expo start --web --no-dev --offline --port ${port} dev`,
     url: `http://localhost:${port}/status`,
+    cwd: __dirname,
     env: { BROWSER: 'none' },
     reuseExistingServer: !process.env.CI,
     timeout: 120_000,
