@@ -33,7 +33,9 @@ export const MIGRATIONS = [
     quota_kind TEXT NOT NULL CHECK (quota_kind IN ('minimum', 'maximum')),
     color TEXT NOT NULL,
     position INTEGER NOT NULL CHECK (position BETWEEN 0 AND 3),
-    archived INTEGER NOT NULL CHECK (archived IN (0, 1))
+    archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
+    -- The sum of the stat's absolute amounts. Its limit keeps all arithmetic in safe integers.
+    volume_cents INTEGER NOT NULL DEFAULT 0 CONSTRAINT stat_volume_limit CHECK (volume_cents <= 1e15)
   ) STRICT;
   CREATE INDEX stats_by_project ON stats (project_id);
 
@@ -66,5 +68,16 @@ export const MIGRATIONS = [
     created_at TEXT NOT NULL
   ) STRICT;
   CREATE INDEX entries_by_week ON entries (week_id, stat_id, at, amount_cents);
+
+  CREATE TRIGGER add_volume AFTER INSERT ON entries BEGIN
+    UPDATE stats SET volume_cents = volume_cents + abs(NEW.amount_cents) WHERE id = NEW.stat_id;
+  END;
+  CREATE TRIGGER subtract_volume AFTER DELETE ON entries BEGIN
+    UPDATE stats SET volume_cents = volume_cents - abs(OLD.amount_cents) WHERE id = OLD.stat_id;
+  END;
+  CREATE TRIGGER update_volume AFTER UPDATE ON entries BEGIN
+    UPDATE stats SET volume_cents = volume_cents - abs(OLD.amount_cents) WHERE id = OLD.stat_id;
+    UPDATE stats SET volume_cents = volume_cents + abs(NEW.amount_cents) WHERE id = NEW.stat_id;
+  END;
   `,
 ];
