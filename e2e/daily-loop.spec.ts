@@ -1,8 +1,21 @@
 import { expect, test } from '@playwright/test';
 import { seedEntry, seedProject } from '../test/builders';
-import { fillField, getVisibleText, openPreview, pressButton, swipeLeft } from './preview';
+import { fillField, getVisibleText, openPreview, pressButton } from './preview';
 
 const TUESDAY = '2027-01-05T10:00:00';
+
+/** Sends touch events, since a browser ends a mouse drag with a click. */
+async function swipeLeft(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  const session = await locator.page().context().newCDPSession(locator.page());
+  for (let step = 1; step <= 6; step++) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 1 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width - step * 30, y: y + height / 2 }],
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
 
 test('an owner creates a project, logs entries and reads the pace', async ({ page }) => {
   await openPreview(page, TUESDAY);

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { createSqlJsDatabase, openSqlJsConnection } from '../dev/sql-js-database';
 import type { Database } from '../src/database/database';
 import { connectDatabase } from '../src/services/connect-database';
@@ -25,19 +25,6 @@ export async function pressButton(page: Page, name: string | RegExp) {
 
 export async function fillField(page: Page, name: string, text: string) {
   await page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-/** Sends touch events, since a browser ends a mouse drag with a click. */
-export async function swipeLeft(locator: Locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  const session = await locator.page().context().newCDPSession(locator.page());
-  for (let step = 1; step <= 6; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 1 ? 'touchStart' : 'touchMove',
-      touchPoints: [{ x: x + width - step * 30, y: y + height / 2 }],
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 /** Ignores the screens beneath the top one, which stay in the DOM. */

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
-import { createTestDatabase } from '../../test/builders';
 import { applyOperation, createSimulation, operationsArbitrary } from '../../test/operations';
+import { listProjects } from '../database/projects';
 import { listStats } from '../database/stats';
 import { listWeeks } from '../database/weeks';
 import { loadWeekReport } from './load-week-report';
@@ -8,10 +8,12 @@ import { loadWeekReport } from './load-week-report';
 async function assertAfterEveryOperation(assertInvariant) {
   await fc.assert(
     fc.asyncProperty(operationsArbitrary, async (operations) => {
-      const simulation = createSimulation(await createTestDatabase());
+      const simulation = await createSimulation();
       for (const operation of operations) {
         applyOperation(simulation, operation);
-        assertInvariant(simulation);
+        for (const project of listProjects(simulation.database)) {
+          assertInvariant({ ...simulation, projectId: project.id, now: operation.now });
+        }
       }
     }),
     { numRuns: 40 },
@@ -30,12 +32,12 @@ it('keeps the weeks contiguous', async () => {
 
 it('keeps every entry in its week', async () => {
   await assertAfterEveryOperation(({ database }) => {
-    const misfiledEntries = database.getAll(
+    const entriesOutsideWeek = database.getAll(
       'SELECT * FROM entries JOIN weeks ON weeks.id = week_id WHERE at < starts_at OR at >= ends_at',
       [],
     );
 
-    expect(misfiledEntries).toEqual([]);
+    expect(entriesOutsideWeek).toEqual([]);
   });
 });
 
@@ -44,9 +46,12 @@ it('keeps all totals equal to those of a plain list', async () => {
     const weeks = listWeeks(database, projectId);
     const stats = listStats(database, projectId);
     const expectedTotals = weeks.map(() => stats.map(() => 0));
-    for (const { at, statId, amountCents } of entries) {
-      const weekIndex = weeks.findIndex((week) => week.startsAt <= at && at < week.endsAt);
-      expectedTotals[weekIndex][stats.findIndex((stat) => stat.id === statId)] += amountCents;
+    for (const entry of entries.filter((candidate) => candidate.projectId === projectId)) {
+      const weekIndex = weeks.findIndex(
+        (week) => week.startsAt <= entry.at && entry.at < week.endsAt,
+      );
+      const statIndex = stats.findIndex((stat) => stat.id === entry.statId);
+      expectedTotals[weekIndex][statIndex] += entry.amountCents;
     }
 
     const totals = weeks.map((week) =>
