@@ -27,10 +27,11 @@ export function Screen({ children, renderList, footer, hasHeader = true }: Scree
   const insets = useSafeAreaInsets();
   const undoAction = useUndoAction();
 
+  const hasBottomBar = Boolean(footer) || undoAction !== null;
   const bottomPadding = insets.bottom + spacing.sm;
   const contentContainerStyle = [
     styles.column,
-    { paddingBottom: spacing.sm + (footer ? 0 : bottomPadding) },
+    { paddingBottom: spacing.sm + (hasBottomBar ? 0 : bottomPadding) },
   ];
 
   return (
@@ -50,11 +51,10 @@ export function Screen({ children, renderList, footer, hasHeader = true }: Scree
           {children}
         </KeyboardAwareScrollView>
       )}
-      {footer && <View style={[styles.column, { paddingBottom: bottomPadding }]}>{footer}</View>}
-      {/* It covers the footer rather than the content, so a repeated tap cannot land on Undo. */}
-      {undoAction && (
-        <View style={[styles.column, styles.overlay, { bottom: bottomPadding }]}>
-          <UndoSnackbar action={undoAction} />
+      {hasBottomBar && (
+        <View style={[styles.column, styles.content, { paddingBottom: bottomPadding }]}>
+          {undoAction && <UndoSnackbar action={undoAction} />}
+          {!undoAction?.shouldReplaceFooter && footer}
         </View>
       )}
       <BusyOverlay />
@@ -72,5 +72,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
   },
   content: { gap: spacing.sm },
-  overlay: { position: 'absolute' },
 });

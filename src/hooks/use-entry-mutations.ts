@@ -5,12 +5,12 @@ import type { Timestamp } from '../domain/local-date-time';
 import { addEntry, removeEntries } from '../services/write-entries';
 import { useDatabaseMutation } from './use-database-mutation';
 import { useDependencies } from './use-dependencies';
-import { useSetUndoAction } from './use-undo';
+import { useSetUndoAction, type UndoAction } from './use-undo';
 
 /** Runs a service that adds entries, then plays a haptic and offers Undo. */
 export function useAddEntries<Input = void>(
   write: (database: Database, input: Input, now: Timestamp) => Entry[],
-  formatMessage: (input: Input) => string,
+  describeChange: (input: Input) => Omit<UndoAction, 'revertChange'>,
 ): UseMutationResult<Entry[], Error, Input> {
   const { playHaptic } = useDependencies();
   const setUndoAction = useSetUndoAction();
@@ -19,7 +19,7 @@ export function useAddEntries<Input = void>(
   return useDatabaseMutation(write, (entries, input) => {
     if (entries.length === 0) return;
     void playHaptic();
-    setUndoAction({ message: formatMessage(input), revertChange: () => removal.mutate(entries) });
+    setUndoAction({ ...describeChange(input), revertChange: () => removal.mutate(entries) });
   });
 }
 

@@ -5,6 +5,8 @@ import { useRequiredContext } from './use-required-context';
 export interface UndoAction {
   /** What happened, in the owner's words. */
   message: string;
+  /** For a button that is tapped repeatedly: covering no content, Undo cannot catch the next tap. */
+  shouldReplaceFooter?: boolean;
   revertChange: () => void;
 }
 

@@ -56,7 +56,7 @@ describe('one tap on +1', () => {
   });
 
   it('offers Undo only until a form opens', async () => {
-    await pressButton('Enter day totals');
+    await pressButton('Add to Calls');
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });

@@ -9,7 +9,7 @@ import { incrementStat } from '../../services/write-entries';
 export function AddButtons({ stat }: { stat: Stat }): ReactNode {
   const increment = useAddEntries(
     (database, statId: number, now) => [incrementStat(database, statId, now)],
-    () => `Added 1 to ${stat.name}`,
+    () => ({ message: `Added 1 to ${stat.name}`, shouldReplaceFooter: true }),
   );
 
   return (

@@ -44,10 +44,9 @@ function DayTotalsSheet({ data, onDayChange }: DayTotalsSheetProps): ReactNode {
   const now = useCurrentTime();
   const locale = useLocale();
   const form = useDayTotalsForm(data);
-  const totalsSave = useAddEntries(
-    saveDayTotals,
-    () => `Saved totals for ${formatWeekday(slot.weekday, 'long', locale)}`,
-  );
+  const totalsSave = useAddEntries(saveDayTotals, () => ({
+    message: `Saved totals for ${formatWeekday(slot.weekday, 'long', locale)}`,
+  }));
   const handleSave = useFormSubmit(form, totalsSave.mutateAsync);
 
   return (

@@ -36,7 +36,7 @@ function NewEntryForm({ data }: { data: EntryFormData }): ReactNode {
 
   const addition = useAddEntries(
     (database, input: EntryInput, now) => [addEntry(database, input, now.utc)],
-    formatUndoMessage,
+    (input) => ({ message: formatUndoMessage(input) }),
   );
 
   return (

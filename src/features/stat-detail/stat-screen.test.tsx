@@ -78,6 +78,15 @@ describe('with 10 and 15 of 100 logged on Monday', () => {
   });
 });
 
+it('renders only a window of a week with 5,000 entries', async () => {
+  const { statId } = seedProject(database);
+  for (let index = 0; index < 5000; index++) seedEntry(database, statId, 1_00, WEDNESDAY);
+
+  await openStat(WEDNESDAY);
+
+  expect(screen.getAllByText('Wed 18:00').length).toBeLessThan(50);
+});
+
 describe('a bar that usually takes 800, 1,200, 3,000, 3,500 and 1,500 from Wednesday', () => {
   const USUAL_TOTALS_CENTS = [800_00, 1200_00, 3000_00, 3500_00, 1500_00];
 

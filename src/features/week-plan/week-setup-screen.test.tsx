@@ -129,6 +129,27 @@ describe('when the boundary passes under an open form', () => {
   });
 });
 
+describe('when the boundary passes during an import', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await renderApp(database, '2027-01-10T23:59:00');
+    await pressButton('Settings');
+    await pressButton('Import from file');
+    await app.resumeAt('2027-01-11T00:00:00');
+  });
+
+  it('waits', () => {
+    expect(screen.queryByRole('button', { name: 'Start week' })).toBeNull();
+  });
+
+  it('opens after the import is cancelled', async () => {
+    await app.pickFile(null);
+
+    expect(screen.getByRole('button', { name: 'Start week' })).toBeVisible();
+  });
+});
+
 it("prefills last week's latest quota in a week that a wrong date created early", async () => {
   createMissingWeeks(database, '2027-03-01T10:00:00');
   changeProject(database, projectId, TUESDAY, ({ stats }) => ({

@@ -61,6 +61,10 @@ function WeekSetupForm({ stepText, setup }: WeekSetupFormProps): ReactNode {
         options={{
           title: 'New week',
           headerLeft: () => <HeaderButton label="Skip" onPress={() => void skipSetup()} />,
+          // The keyboard covers the footer.
+          headerRight: () => (
+            <HeaderButton label="Start" isPrimary onPress={() => void startWeek()} />
+          ),
         }}
       />
       {stepText !== null && <Caption align="center">{stepText}</Caption>}
