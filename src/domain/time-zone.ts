@@ -1,5 +1,10 @@
+import { SECONDS_PER_DAY, toEpochSeconds } from './epoch-time';
 import type { LocalDateTime } from './local-date-time';
 import { memoizeByArguments } from './memoize-by-arguments';
+import { memoizeByKey } from './memoize-by-key';
+
+/** Offsets change only on a quarter hour of UTC. */
+const TRANSITION_STEP_SECONDS = 15 * 60;
 
 const getFieldFormatter = memoizeByArguments(
   (timeZone: string) =>
@@ -20,4 +25,21 @@ export function convertToTimeZone(instant: Date, timeZone: string): LocalDateTim
   return getFieldFormatter(timeZone)
     .format(instant)
     .replace(/^(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)\D+(\d+)$/, '$3-$1-$2T$4:$5:$6');
+}
+
+/**
+ * Returns a function from an instant in epoch seconds to the UTC offset of `timeZone`, in seconds.
+ * It calls `Intl` once per date, and once per quarter hour on a date when the offset changes.
+ */
+export function createOffsetLookup(timeZone: string): (epochSeconds: number) => number {
+  const getOffsetSeconds = memoizeByKey(
+    (epochSeconds: number) =>
+      toEpochSeconds(convertToTimeZone(new Date(epochSeconds * 1000), timeZone)) - epochSeconds,
+  );
+  return (epochSeconds) => {
+    const midnightSeconds = epochSeconds - (epochSeconds % SECONDS_PER_DAY);
+    const offsetSeconds = getOffsetSeconds(midnightSeconds);
+    if (offsetSeconds === getOffsetSeconds(midnightSeconds + SECONDS_PER_DAY)) return offsetSeconds;
+    return getOffsetSeconds(epochSeconds - (epochSeconds % TRANSITION_STEP_SECONDS));
+  };
 }

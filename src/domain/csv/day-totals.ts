@@ -1,0 +1,32 @@
+import { MAX_AMOUNT_CENTS } from '../amount';
+import { fromEpochDay, type EpochDay } from '../epoch-time';
+import { getDatePart, type LocalDateTime } from '../local-date-time';
+import { CsvError } from './csv-error';
+
+/** One stat's totals in a file, by the date of their slots. */
+export interface StatDayTotals {
+  statId: number;
+  centsByDay: Map<EpochDay, number>;
+}
+
+/** Both dates are included. */
+export interface DateSpan {
+  firstDate: LocalDateTime;
+  lastDate: LocalDateTime;
+}
+
+export function findDateSpan(statTotals: StatDayTotals[]): DateSpan | null {
+  const days = [...new Set(statTotals.flatMap(({ centsByDay }) => [...centsByDay.keys()]))];
+  if (days.length === 0) return null;
+  return { firstDate: fromEpochDay(Math.min(...days)), lastDate: fromEpochDay(Math.max(...days)) };
+}
+
+/** Each total becomes one entry, so it must respect an entry's limit. */
+export function validateDayTotals(statTotals: StatDayTotals[]): void {
+  for (const [epochDay, cents] of statTotals.flatMap(({ centsByDay }) => [...centsByDay])) {
+    if (Math.abs(cents) <= MAX_AMOUNT_CENTS) continue;
+    throw new CsvError(
+      `The total for ${getDatePart(fromEpochDay(epochDay))} is beyond the limit of one billion a day. Check that the right column is chosen.`,
+    );
+  }
+}

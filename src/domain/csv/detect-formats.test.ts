@@ -1,0 +1,48 @@
+import { buildCsvRequest } from '../../../test/csv';
+
+function detectColumns(...rows) {
+  return buildCsvRequest(['Date;Sales', ...rows].join('\n'));
+}
+
+it.each([
+  ['13/1/2026', 'dmy'],
+  ['1/13/2026 9:30', 'mdy'],
+])('lets %s settle the date order of its column as %s', (date, dateOrder) => {
+  expect(detectColumns('2/1/2026;5', `${date};5`)).toMatchObject({
+    formats: { dateOrder },
+    questions: [],
+  });
+});
+
+it.each([
+  ['12.50', '.'],
+  ['1,234,567', '.'],
+  ['0,125', ','],
+])('lets %s settle the decimal mark of its column as %j', (amount, decimalMark) => {
+  expect(detectColumns('2026-01-02;1,234', `2026-01-03;${amount}`)).toMatchObject({
+    formats: { decimalMarksByColumn: { 1: decimalMark } },
+    questions: [],
+  });
+});
+
+it('asks nothing if every value reads the same in both formats', () => {
+  expect(detectColumns('1/1/2026;5', '2026-01-02;1 234').questions).toEqual([]);
+});
+
+it('asks for a date order that no date settles', () => {
+  expect(detectColumns('2/1/2026;5').questions).toMatchObject([
+    { kind: 'date-order', example: '2/1/2026' },
+  ]);
+});
+
+it('asks for a decimal mark that no amount settles', () => {
+  expect(detectColumns('2026-01-02;1.234').questions).toMatchObject([
+    { kind: 'decimal-mark', example: '1.234' },
+  ]);
+});
+
+it('names both dates of a column that mixes orders', () => {
+  const { questions } = detectColumns('13/1/2026;5', '1/14/2026;5');
+
+  expect(questions[0].message).toContain('mixes two formats, as in “13/1/2026” and “1/14/2026”');
+});

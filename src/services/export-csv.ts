@@ -1,0 +1,104 @@
+import { listEntryExportRows, sumEntriesByRange } from '../database/bulk-entries';
+import type { Database } from '../database/database';
+import { hasStatEntries } from '../database/entry-totals';
+import { findQuotaCents } from '../database/quotas';
+import { listStats } from '../database/stats';
+import { getWeekAt, listLaterWeeksWithEntries, listWeeks } from '../database/weeks';
+import { escapeFormula } from '../domain/csv/cell-text';
+import {
+  COLUMN_NAMES,
+  formatAmountCell,
+  formatCsv,
+  getWeeklyColumnNames,
+  listStatLabels,
+  type CsvLayout,
+} from '../domain/csv/export-format';
+import type { DecimalMark } from '../domain/csv/parse-amount-cell';
+import { listDatedSlots } from '../domain/csv/slot-calendar';
+import { getDatePart, getTimePart, type LocalDateTime } from '../domain/local-date-time';
+import type { Stat } from '../domain/stat';
+import type { Week } from '../domain/week';
+
+interface ExportRequest {
+  projectId: number;
+  layout: CsvLayout;
+  decimalMark: DecimalMark;
+}
+
+interface TotalsSheet {
+  header: string[];
+  /** A null amount is a blank cell: no entries, or no quota. */
+  rows: { startsAt: LocalDateTime; amountsCents: (number | null)[] }[];
+}
+
+/** Returns the text of a CSV file with the project's active stats and the archived ones in use. */
+export function exportCsv(database: Database, request: ExportRequest, now: LocalDateTime): string {
+  const { projectId, layout, decimalMark } = request;
+  const stats = listStats(database, projectId).filter(
+    (stat) => !stat.archived || hasStatEntries(database, projectId, stat.id),
+  );
+  if (layout === 'entries') return formatCsv(loadEntryRows(database, request, stats), decimalMark);
+
+  const currentWeek = getWeekAt(database, projectId, now);
+  const [lastWeek = currentWeek] = listLaterWeeksWithEntries(database, currentWeek);
+  const weeks = listWeeks(database, projectId).filter((week) => week.startsAt <= lastWeek.startsAt);
+  const loadSheet = layout === 'daily-totals' ? loadDailyTotals : loadWeeklyTotals;
+  return formatCsv(formatTotalsRows(loadSheet(database, weeks, stats), decimalMark), decimalMark);
+}
+
+function loadEntryRows(database: Database, request: ExportRequest, stats: Stat[]): string[][] {
+  const labels = listStatLabels(stats).map(escapeFormula);
+  const labelsByStatId = new Map(stats.map((stat, index) => [stat.id, labels[index]]));
+  const rows = listEntryExportRows(database, request.projectId).map((entry) => [
+    getDatePart(entry.at),
+    getTimePart(entry.at),
+    getDatePart(entry.weekStartsAt),
+    labelsByStatId.get(entry.statId) ?? '',
+    entry.amount.replace('.', request.decimalMark),
+    escapeFormula(entry.note),
+  ]);
+  const { date, stat, amount } = COLUMN_NAMES;
+  return [[date, 'Time', 'Week start', stat, amount, 'Note'], ...rows];
+}
+
+function loadDailyTotals(database: Database, weeks: Week[], stats: Stat[]): TotalsSheet {
+  const slots = listDatedSlots(weeks);
+  const statTotals = stats.map((stat) => sumEntriesByRange(database, stat.id, slots));
+  return {
+    header: [COLUMN_NAMES.date, ...listStatLabels(stats)],
+    rows: slots.map((slot) => ({
+      startsAt: slot.startsAt,
+      amountsCents: statTotals.map((centsBySlot) => centsBySlot.get(slot) ?? null),
+    })),
+  };
+}
+
+function loadWeeklyTotals(database: Database, weeks: Week[], stats: Stat[]): TotalsSheet {
+  const ranges = weeks.map(({ id, startsAt, endsAt }) => ({ weekId: id, startsAt, endsAt }));
+  const statTotals = stats.map(({ id }) => ({
+    statId: id,
+    centsByRange: sumEntriesByRange(database, id, ranges),
+  }));
+  return {
+    header: ['Week start', ...listStatLabels(stats).flatMap(getWeeklyColumnNames)],
+    rows: ranges.map((range) => ({
+      startsAt: range.startsAt,
+      amountsCents: statTotals.flatMap(({ statId, centsByRange }) => [
+        centsByRange.get(range) ?? null,
+        findQuotaCents(database, range.weekId, statId),
+      ]),
+    })),
+  };
+}
+
+/** Leaves out the blank rows before the first amount and after the last. */
+function formatTotalsRows({ header, rows }: TotalsSheet, decimalMark: DecimalMark): string[][] {
+  const isFilled = rows.map(({ amountsCents }) => amountsCents.some((cents) => cents !== null));
+  const bodyRows = rows
+    .slice(isFilled.indexOf(true), isFilled.lastIndexOf(true) + 1)
+    .map(({ startsAt, amountsCents }) => [
+      getDatePart(startsAt),
+      ...amountsCents.map((cents) => formatAmountCell(cents, decimalMark)),
+    ]);
+  return [header.map(escapeFormula), ...bodyRows];
+}
