@@ -3,13 +3,16 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './app-text';
-import { RadioGroup, type ChipOption } from './chip-group';
+import type { ChipOption } from './chip-group';
 import { Row, SplitRow } from './row';
+import { SearchableRadioGroup } from './searchable-radio-group';
 import { useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface SelectRowProps<Value> {
   label: string;
+  /** For a label that is ambiguous when read without its surroundings. */
+  spokenLabel?: string;
   options: ChipOption<Value>[];
   columnCount?: number;
   value: Value;
@@ -17,8 +20,9 @@ interface SelectRowProps<Value> {
 }
 
 /** Shows the chosen option on one line and expands to all options on tap. */
-export function SelectRow<Value>({ onChange, ...groupProps }: SelectRowProps<Value>): ReactNode {
-  const { label, options, value } = groupProps;
+export function SelectRow<Value>(props: SelectRowProps<Value>): ReactNode {
+  const { label, spokenLabel = label, onChange, ...groupProps } = props;
+  const { options, value } = groupProps;
   const colors = useColors();
   const [isExpanded, setIsExpanded] = useState(false);
   const option = options.find((candidate) => candidate.value === value);
@@ -34,7 +38,7 @@ export function SelectRow<Value>({ onChange, ...groupProps }: SelectRowProps<Val
     <View>
       <Touchable
         role="button"
-        aria-label={`${label}: ${valueText}`}
+        aria-label={`${spokenLabel}: ${valueText}`}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
@@ -46,7 +50,9 @@ export function SelectRow<Value>({ onChange, ...groupProps }: SelectRowProps<Val
           </Row>
         </SplitRow>
       </Touchable>
-      {isExpanded && <RadioGroup {...groupProps} onChange={handleChange} />}
+      {isExpanded && (
+        <SearchableRadioGroup {...groupProps} label={spokenLabel} onChange={handleChange} />
+      )}
     </View>
   );
 }

@@ -1,0 +1,23 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useIdParameter } from '../../hooks/use-id-parameter';
+import { useSetUndoAction } from '../../hooks/use-undo';
+import { loadProjectStats } from '../../services/load-project-stats';
+import type { CsvFile } from '../../services/pick-csv-file';
+import { FileImport } from './file-import';
+import { PickStep } from './pick-step';
+
+export function CsvImportScreen(): ReactNode {
+  const projectId = useIdParameter('projectId');
+  const data = useDatabaseQuery(['project-stats', projectId], (database) =>
+    loadProjectStats(database, projectId),
+  );
+  const [file, setFile] = useState<CsvFile | null>(null);
+
+  // An Undo would change the entries that the preview compares and the import replaces.
+  const setUndoAction = useSetUndoAction();
+  useEffect(() => setUndoAction(null), [setUndoAction]);
+
+  if (!data) return null;
+  return file ? <FileImport {...data} file={file} /> : <PickStep onPick={setFile} />;
+}

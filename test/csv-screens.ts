@@ -1,0 +1,21 @@
+import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { flushUpdates, pressButton, type renderApp } from './render-app';
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+export async function openSpreadsheets(projectId: number) {
+  await act(() => router.navigate(`/projects/${projectId}/spreadsheets`));
+  await flushUpdates();
+}
+
+export async function openCsvFile(
+  app: App,
+  projectId: number,
+  ...file: Parameters<App['pickFile']>
+) {
+  await openSpreadsheets(projectId);
+  await pressButton(/^Import a spreadsheet/);
+  await pressButton('Choose a file');
+  await app.pickFile(...file);
+}
