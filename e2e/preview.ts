@@ -11,11 +11,7 @@ export async function setTime(page: Page, now: string) {
 /** Opens the preview at `now`, on a database that `seed` fills through the app's services. */
 export async function openPreview(page: Page, now: string, seed?: (database: Database) => void) {
   await setTime(page, now);
-  if (seed) {
-    const connection = await openSqlJsConnection();
-    seed(connectDatabase(() => createSqlJsDatabase(connection)));
-    await storeDatabase(page, connection.export());
-  }
+  if (seed) await storeDatabase(page, seed);
   await page.goto('/');
 }
 
@@ -32,8 +28,12 @@ export function getVisibleText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
-/** Writes `bytes` where dev/load-browser-database.ts reads them: idb-keyval's default store. */
-async function storeDatabase(page: Page, bytes: Uint8Array) {
+/** Writes a database where dev/load-browser-database.ts reads it: idb-keyval's default store. */
+export async function storeDatabase(page: Page, seed: (database: Database) => void) {
+  const connection = await openSqlJsConnection();
+  seed(connectDatabase(() => createSqlJsDatabase(connection)));
+  const bytes = connection.export();
+
   await page.route('/seed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.route('/seed.db', (route) => route.fulfill({ body: Buffer.from(bytes) }));
   await page.goto('/seed');
