@@ -13,11 +13,11 @@ import type { Project } from '../src/domain/project';
 import { RefusalError } from '../src/domain/refusal-error';
 import { getAmountStyle } from '../src/formatting/format-amount';
 import { formatPace } from '../src/formatting/format-pace';
+import { importBackup } from '../src/services/backup/import-backup';
+import { pickBackup } from '../src/services/backup/read-backup';
 import { connectDatabase } from '../src/services/connect-database';
-import { importBackup } from '../src/services/import-backup';
 import { loadDashboard } from '../src/services/load-dashboard';
 import type { StatReport } from '../src/services/load-week-report';
-import { pickBackup } from '../src/services/read-backup';
 
 const USAGE = 'Usage: npm run -s inspect:backup -- FILE [--now YYYY-MM-DDTHH:mm:ss]';
 const LOCALE: Locale = { languageTag: 'en-US', is24HourClock: false, currencyCode: 'USD' };

@@ -12,7 +12,7 @@ import { readCsvRows, type CsvReading } from '../src/domain/csv/read-csv-rows';
 import type { SlotCalendar } from '../src/domain/csv/slot-calendar';
 import { fromEpochDay, toEpochDay } from '../src/domain/epoch-time';
 import { getDatePart, SUPPORTED_RANGE } from '../src/domain/local-date-time';
-import { pickCsvFile } from '../src/services/pick-csv-file';
+import { pickCsvFile } from '../src/services/csv/pick-csv-file';
 
 const USAGE = `Usage: npm run -s inspect:csv -- FILE --date-column NAME [--time-column NAME]
   (--sum-column NAME | --count-column NAME) [--filter NAME=VALUE]

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import type { Database } from '../src/database/database';
 import { SCHEMA_VERSION } from '../src/database/initialize-database';
-import { parseBackup } from '../src/domain/parse-backup';
-import { importBackup } from '../src/services/import-backup';
+import { parseBackup } from '../src/domain/backup/parse-backup';
+import { importBackup } from '../src/services/backup/import-backup';
 
 /** 2 projects, "Harbour Café" and "Night Bar", with 6 entries, exported on 5 January 2027. */
 export const VERSION_1_EXPORT = readFileSync('test/fixtures/version-1.json', 'utf8');

@@ -5,8 +5,8 @@ import type { CsvMapping } from '../src/domain/csv/csv-mapping';
 import { detectFormats } from '../src/domain/csv/detect-formats';
 import { parseCsvTable } from '../src/domain/csv/parse-csv-table';
 import { suggestMapping } from '../src/domain/csv/suggest-mapping';
-import { importCsv, type OverlapChoice } from '../src/services/import-csv';
-import { loadCsvPreview } from '../src/services/load-csv-preview';
+import { importCsv, type OverlapChoice } from '../src/services/csv/import-csv';
+import { loadCsvPreview } from '../src/services/csv/load-csv-preview';
 import { buildTimestamp } from './builders';
 
 export const SALES_STAT = { id: 1, name: 'Sales', archived: false };

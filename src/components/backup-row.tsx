@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BackupFile } from '../domain/backup-file';
+import type { BackupFile } from '../domain/backup/backup-file';
 import { formatFileSize } from '../formatting/format-backup';
 import { formatDate, formatTime } from '../formatting/format-date';
 import { useLocale } from '../hooks/use-locale';

@@ -1,7 +1,6 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BackupRetryContext } from './backup-failure-banner';
-import { closeScreen } from './close-screen';
 import { HeaderButton } from './header-button';
 import { Screen } from './screen';
 
@@ -20,7 +19,7 @@ export function FormScreen({ title, onSave, children }: FormScreenProps): ReactN
         <Stack.Screen
           options={{
             title,
-            headerLeft: () => <HeaderButton label="Cancel" onPress={closeScreen} />,
+            headerLeft: () => <HeaderButton label="Cancel" onPress={router.back} />,
             headerRight: () => <HeaderButton label="Save" isPrimary onPress={onSave} />,
           }}
         />

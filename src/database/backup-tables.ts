@@ -1,4 +1,4 @@
-import type { BackupEntry, BackupQuota, BackupTables, DataSummary } from '../domain/backup';
+import type { BackupEntry, BackupQuota, BackupTables, DataSummary } from '../domain/backup/backup';
 import type { Database } from './database';
 import { insertRows, type RowValue } from './insert-rows';
 import { listProjects } from './projects';

@@ -1,4 +1,4 @@
-import type { DataSummary } from '../domain/backup';
+import type { DataSummary } from '../domain/backup/backup';
 import type { LocalDateTime } from '../domain/local-date-time';
 import type { Locale } from '../domain/locale';
 import { formatCount } from './format-count';

@@ -87,7 +87,7 @@ export function formatWeekName(week: TimeRange, currentWeek: TimeRange, locale: 
   return `week of ${formatDate(week.startsAt, locale)}`;
 }
 
-export function formatDateFields(
+function formatDateFields(
   dateTime: LocalDateTime,
   fields: Intl.DateTimeFormatOptions,
   locale: Locale,

@@ -1,4 +1,4 @@
-import { createBackupExport, recordExport } from '../services/export-backup';
+import { createBackupExport, recordExport } from '../services/backup/export-backup';
 import { useDatabase } from './use-database';
 import { useDependencies } from './use-dependencies';
 import { useFileExport } from './use-file-export';

@@ -1,7 +1,11 @@
 import { router } from 'expo-router';
-import type { Backup } from '../domain/backup';
+import type { Backup } from '../domain/backup/backup';
 import { formatDataSummary } from '../formatting/format-backup';
-import { compareWithBackup, importBackup, type BackupSource } from '../services/import-backup';
+import {
+  compareWithBackup,
+  importBackup,
+  type BackupSource,
+} from '../services/backup/import-backup';
 import { useBackupSources, type BackupSources } from './use-backup-sources';
 import { useDatabase } from './use-database';
 import { useDependencies } from './use-dependencies';

@@ -1,6 +1,6 @@
-import type { Backup } from '../domain/backup';
-import type { BackupSource } from '../services/import-backup';
-import { pickBackup, readStoredBackup, type ReadOptions } from '../services/read-backup';
+import type { Backup } from '../domain/backup/backup';
+import type { BackupSource } from '../services/backup/import-backup';
+import { pickBackup, readStoredBackup, type ReadOptions } from '../services/backup/read-backup';
 import { useDependencies } from './use-dependencies';
 import { useLocale } from './use-locale';
 import { useLongJob } from './use-long-job';

@@ -1,5 +1,5 @@
 import type { ExportFile } from '../platform/share-sheet';
-import { storeExportFile } from '../services/backup-files';
+import { storeExportFile } from '../services/backup/backup-files';
 import { useDependencies } from './use-dependencies';
 import { useLongJob } from './use-long-job';
 import { useShowMessage } from './use-show-message';

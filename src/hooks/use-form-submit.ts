@@ -1,6 +1,6 @@
+import { router } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { closeScreen } from '../components/close-screen';
 import { useDiscardGuard } from './use-discard-guard';
 import { useSetUndoAction } from './use-undo';
 
@@ -12,7 +12,7 @@ import { useSetUndoAction } from './use-undo';
 export function useFormSubmit<Values extends FieldValues, Output, Result>(
   form: UseFormReturn<Values, unknown, Output>,
   save: (output: Output) => Promise<Result>,
-  onSaved: (result: Result) => void = closeScreen,
+  onSaved: (result: Result) => void = () => router.back(),
 ): () => void {
   const { isDirty } = useFormState({ control: form.control });
   const disableDiscardGuard = useDiscardGuard(isDirty);

@@ -1,8 +1,8 @@
 import type { Database } from '../database/database';
 import type { Timestamp } from '../domain/local-date-time';
 import type { Dialogs } from '../platform/dialogs';
-import { runWithRecoveryBackup } from '../services/run-with-recovery-backup';
-import { hasDataToBackUp, serializeBackup } from '../services/serialize-backup';
+import { runWithRecoveryBackup } from '../services/backup/run-with-recovery-backup';
+import { hasDataToBackUp, serializeBackup } from '../services/backup/serialize-backup';
 import { useDatabase } from './use-database';
 import { useDependencies } from './use-dependencies';
 

@@ -1,10 +1,10 @@
 import type { Database } from '../database/database';
 import { getMeta } from '../database/meta';
-import type { BackupFile } from '../domain/backup-file';
+import type { BackupFile } from '../domain/backup/backup-file';
 import type { LocalDateTime } from '../domain/local-date-time';
 import { convertToTimeZone } from '../domain/time-zone';
 import type { BackupStore } from '../platform/backup-store';
-import { listBackupFiles } from './backup-files';
+import { listBackupFiles } from './backup/backup-files';
 
 interface Settings {
   lastExportAt: LocalDateTime | null;

@@ -3,15 +3,15 @@ import { createSqlJsDatabase, openSqlJsConnection } from '../../dev/sql-js-datab
 import { readBackupTables } from '../../src/database/backup-tables';
 import { initializeDatabase } from '../../src/database/initialize-database';
 import { MIGRATIONS } from '../../src/database/migrations';
-import { importBackup } from '../../src/services/import-backup';
-import { pickBackup, readStoredBackup } from '../../src/services/read-backup';
-import { listAllBackupFiles } from '../../src/services/recover-database';
+import { importBackup } from '../../src/services/backup/import-backup';
+import { pickBackup, readStoredBackup } from '../../src/services/backup/read-backup';
+import { listAllBackupFiles } from '../../src/services/backup/recover-database';
 import {
   runAutomaticBackup,
   shouldRunAutomaticBackup,
-} from '../../src/services/run-automatic-backup';
-import { runWithRecoveryBackup } from '../../src/services/run-with-recovery-backup';
-import { serializeBackup } from '../../src/services/serialize-backup';
+} from '../../src/services/backup/run-automatic-backup';
+import { runWithRecoveryBackup } from '../../src/services/backup/run-with-recovery-backup';
+import { serializeBackup } from '../../src/services/backup/serialize-backup';
 import {
   buildStoredBackups,
   editExport,

@@ -2,8 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useIdParameter } from '../../hooks/use-id-parameter';
 import { useSetUndoAction } from '../../hooks/use-undo';
-import { loadProjectStats } from '../../services/load-project-stats';
-import type { CsvFile } from '../../services/pick-csv-file';
+import { loadProjectStats } from '../../services/csv/load-project-stats';
+import type { CsvFile } from '../../services/csv/pick-csv-file';
 import { FileImport } from './file-import';
 import { PickStep } from './pick-step';
 

@@ -7,7 +7,7 @@ import { SectionTitle } from '../../components/section-title';
 import { spacing } from '../../components/theme';
 import type { CsvMapping, StatSource } from '../../domain/csv/csv-mapping';
 import type { Stat } from '../../domain/stat';
-import type { CsvFile } from '../../services/pick-csv-file';
+import type { CsvFile } from '../../services/csv/pick-csv-file';
 import { DateColumnsCard } from './date-columns-card';
 import { ImportStep } from './import-step';
 import { StatSourceCard } from './stat-source-card';

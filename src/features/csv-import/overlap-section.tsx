@@ -11,8 +11,8 @@ import type { Project } from '../../domain/project';
 import { formatAmount, getAmountStyle } from '../../formatting/format-amount';
 import { formatCount } from '../../formatting/format-count';
 import { useLocale } from '../../hooks/use-locale';
-import type { OverlapChoice } from '../../services/import-csv';
-import type { CsvPreview } from '../../services/load-csv-preview';
+import type { OverlapChoice } from '../../services/csv/import-csv';
+import type { CsvPreview } from '../../services/csv/load-csv-preview';
 
 const CHOICE_OPTIONS: ChipOption<OverlapChoice>[] = [
   { value: 'keep', label: 'Keep' },

@@ -5,7 +5,7 @@ import { Caption } from '../../components/caption';
 import { EmptyState } from '../../components/empty-state';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useLongJob } from '../../hooks/use-long-job';
-import { pickCsvFile, type CsvFile } from '../../services/pick-csv-file';
+import { pickCsvFile, type CsvFile } from '../../services/csv/pick-csv-file';
 import { ImportStep } from './import-step';
 
 export function PickStep({ onPick }: { onPick: (file: CsvFile) => void }): ReactNode {

@@ -11,7 +11,7 @@ import type { Project } from '../../domain/project';
 import { formatCount } from '../../formatting/format-count';
 import { formatDate } from '../../formatting/format-date';
 import { useLocale } from '../../hooks/use-locale';
-import type { CsvPreview } from '../../services/load-csv-preview';
+import type { CsvPreview } from '../../services/csv/load-csv-preview';
 import { StatAmountRow } from './stat-amount-row';
 
 interface PreviewSummaryProps {

@@ -9,7 +9,7 @@ import { spacing } from '../../components/theme';
 import type { Project } from '../../domain/project';
 import { formatDate, formatTime } from '../../formatting/format-date';
 import { useLocale } from '../../hooks/use-locale';
-import type { CsvPreview } from '../../services/load-csv-preview';
+import type { CsvPreview } from '../../services/csv/load-csv-preview';
 import { StatAmountRow } from './stat-amount-row';
 
 interface SampleRowsSectionProps {

@@ -5,8 +5,8 @@ import { useLocale } from '../../hooks/use-locale';
 import { useLongJob } from '../../hooks/use-long-job';
 import { useRecoveryBackup } from '../../hooks/use-recovery-backup';
 import { useShowMessage } from '../../hooks/use-show-message';
-import { importCsv, type OverlapChoice } from '../../services/import-csv';
-import type { CsvPreview } from '../../services/load-csv-preview';
+import { importCsv, type OverlapChoice } from '../../services/csv/import-csv';
+import type { CsvPreview } from '../../services/csv/load-csv-preview';
 
 interface CsvImportInput {
   preview: CsvPreview;

@@ -6,7 +6,7 @@ import { useDatabase } from '../../hooks/use-database';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useLocale } from '../../hooks/use-locale';
 import { useLongJob } from '../../hooks/use-long-job';
-import { loadCsvPreview, type CsvPreview } from '../../services/load-csv-preview';
+import { loadCsvPreview, type CsvPreview } from '../../services/csv/load-csv-preview';
 import { askFormatQuestions } from './ask-format-questions';
 
 /** Returns a long job that reads `table` under a mapping. It has no result if the owner cancels. */

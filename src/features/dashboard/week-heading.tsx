@@ -43,8 +43,9 @@ export function WeekHeading({ dashboard }: { dashboard: Dashboard }): ReactNode 
 function formatDayProgress(slots: Slot[], now: LocalDateTime): string {
   const { startedWorkingSlotCount, workingSlotCount } = calculateWeekProgress(slots, now);
   const today = findSlot(slots, now);
-  if (!today || today.isWorking)
+  if (!today || today.isWorking) {
     return `Working day ${startedWorkingSlotCount} of ${workingSlotCount}`;
+  }
 
   // With a 14:00 start, Sunday's slot covers Monday morning, when "Day off" would read as wrong.
   return hasWholeDays(today)

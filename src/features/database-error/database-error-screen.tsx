@@ -8,8 +8,8 @@ import { EmptyState } from '../../components/empty-state';
 import { Screen } from '../../components/screen';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useFileExport } from '../../hooks/use-file-export';
-import { createBackupExport } from '../../services/export-backup';
-import { isNewerSchemaError, readUnmigratedDatabase } from '../../services/recover-database';
+import { createBackupExport } from '../../services/backup/export-backup';
+import { isNewerSchemaError, readUnmigratedDatabase } from '../../services/backup/recover-database';
 import { StoredBackupsCard } from './stored-backups-card';
 import { useDatabaseRebuild } from './use-database-rebuild';
 

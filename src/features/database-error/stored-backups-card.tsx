@@ -5,7 +5,7 @@ import { Caption } from '../../components/caption';
 import { Card } from '../../components/card';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useFileExport } from '../../hooks/use-file-export';
-import { exportStoredBackup, listAllBackupFiles } from '../../services/recover-database';
+import { exportStoredBackup, listAllBackupFiles } from '../../services/backup/recover-database';
 
 interface StoredBackupsCardProps {
   /** Absent if the database must stay as it is. */

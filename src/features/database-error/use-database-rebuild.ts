@@ -1,13 +1,13 @@
-import { summarizeBackup, type Backup } from '../../domain/backup';
+import { summarizeBackup, type Backup } from '../../domain/backup/backup';
 import { formatDataSummary } from '../../formatting/format-backup';
 import { useBackupSources, type BackupSources } from '../../hooks/use-backup-sources';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useLocale } from '../../hooks/use-locale';
 import { confirmWithoutBackup } from '../../hooks/use-recovery-backup';
-import type { BackupSource } from '../../services/import-backup';
-import { readUnmigratedDatabase, rebuildDatabase } from '../../services/recover-database';
-import { runWithRecoveryBackup } from '../../services/run-with-recovery-backup';
-import { serializeBackup } from '../../services/serialize-backup';
+import type { BackupSource } from '../../services/backup/import-backup';
+import { readUnmigratedDatabase, rebuildDatabase } from '../../services/backup/recover-database';
+import { runWithRecoveryBackup } from '../../services/backup/run-with-recovery-backup';
+import { serializeBackup } from '../../services/backup/serialize-backup';
 
 /** Returns the actions that put a new database, filled from a backup, in place of a damaged one. */
 export function useDatabaseRebuild(onRebuilt: () => void): BackupSources {

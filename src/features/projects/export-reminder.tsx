@@ -4,12 +4,12 @@ import { Button } from '../../components/button';
 import { Caption } from '../../components/caption';
 import { Card } from '../../components/card';
 import { SplitRow } from '../../components/row';
-import { REMINDER_INTERVAL_DAYS } from '../../domain/backup-schedule';
+import { REMINDER_INTERVAL_DAYS } from '../../domain/backup/backup-schedule';
 import { useBackupExport } from '../../hooks/use-backup-export';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useDependencies } from '../../hooks/use-dependencies';
-import { deferExportReminder, loadExportReminder } from '../../services/export-backup';
+import { deferExportReminder, loadExportReminder } from '../../services/backup/export-backup';
 
 export function ExportReminder(): ReactNode {
   const { clock } = useDependencies();

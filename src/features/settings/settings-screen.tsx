@@ -8,7 +8,7 @@ import { Caption } from '../../components/caption';
 import { Card } from '../../components/card';
 import { Screen } from '../../components/screen';
 import { SectionTitle } from '../../components/section-title';
-import { RETAINED_BACKUP_COUNTS, type BackupFile } from '../../domain/backup-file';
+import { RETAINED_BACKUP_COUNTS, type BackupFile } from '../../domain/backup/backup-file';
 import type { LocalDateTime } from '../../domain/local-date-time';
 import { formatBackupTime } from '../../formatting/format-backup';
 import { useBackupExport } from '../../hooks/use-backup-export';

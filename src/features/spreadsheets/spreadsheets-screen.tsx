@@ -6,7 +6,7 @@ import { Screen } from '../../components/screen';
 import { SectionTitle } from '../../components/section-title';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useIdParameter } from '../../hooks/use-id-parameter';
-import { loadProjectStats } from '../../services/load-project-stats';
+import { loadProjectStats } from '../../services/csv/load-project-stats';
 import { useCsvExport } from './use-csv-export';
 
 export function SpreadsheetsScreen(): ReactNode {

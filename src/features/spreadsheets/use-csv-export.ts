@@ -5,7 +5,7 @@ import { useCurrentTime } from '../../hooks/use-current-time';
 import { useDatabase } from '../../hooks/use-database';
 import { useFileExport } from '../../hooks/use-file-export';
 import { useLocale } from '../../hooks/use-locale';
-import { exportCsv } from '../../services/export-csv';
+import { exportCsv } from '../../services/csv/export-csv';
 
 interface CsvExportInput {
   project: Project;

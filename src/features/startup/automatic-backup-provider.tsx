@@ -8,7 +8,10 @@ import { useDependencies } from '../../hooks/use-dependencies';
 import { useForegroundListener } from '../../hooks/use-foreground-listener';
 import { createLongJobOptions } from '../../hooks/use-long-job';
 import { useShowMessage } from '../../hooks/use-show-message';
-import { runAutomaticBackup, shouldRunAutomaticBackup } from '../../services/run-automatic-backup';
+import {
+  runAutomaticBackup,
+  shouldRunAutomaticBackup,
+} from '../../services/backup/run-automatic-backup';
 
 /** Starts a due backup after the first screen has rendered, and on each return to the foreground. */
 export function AutomaticBackupProvider({ children }: { children: ReactNode }): ReactNode {

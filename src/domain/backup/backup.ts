@@ -1,9 +1,9 @@
-import type { Entry } from './entry';
-import type { LocalDateTime } from './local-date-time';
-import type { Project } from './project';
-import { RefusalError } from './refusal-error';
-import type { Stat } from './stat';
-import type { Week } from './week';
+import type { Entry } from '../entry';
+import type { LocalDateTime } from '../local-date-time';
+import type { Project } from '../project';
+import { RefusalError } from '../refusal-error';
+import type { Stat } from '../stat';
+import type { Week } from '../week';
 
 export const MAX_BACKUP_SIZE_MB = 100;
 export const MAX_BACKUP_SIZE_BYTES = MAX_BACKUP_SIZE_MB * 1_000_000;

@@ -1,16 +1,16 @@
-import { SCHEMA_VERSION } from '../database/initialize-database';
+import { SCHEMA_VERSION } from '../../database/initialize-database';
 import {
   InvalidBackupError,
   MAX_BACKUP_SIZE_BYTES,
   MAX_BACKUP_SIZE_MB,
   type Backup,
-} from '../domain/backup';
-import { decodeUtf8 } from '../domain/decode-utf8';
-import type { LocalDateTime } from '../domain/local-date-time';
-import { parseBackup } from '../domain/parse-backup';
-import type { BackupStore } from '../platform/backup-store';
-import type { FilePicker } from '../platform/file-picker';
-import { pickTextFile } from './pick-text-file';
+} from '../../domain/backup/backup';
+import { parseBackup } from '../../domain/backup/parse-backup';
+import { decodeUtf8 } from '../../domain/decode-utf8';
+import type { LocalDateTime } from '../../domain/local-date-time';
+import type { BackupStore } from '../../platform/backup-store';
+import type { FilePicker } from '../../platform/file-picker';
+import { pickTextFile } from '../pick-text-file';
 
 export interface ReadOptions {
   /** For projects that name no currency. */

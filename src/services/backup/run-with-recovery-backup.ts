@@ -1,5 +1,5 @@
-import type { LocalDateTime } from '../domain/local-date-time';
-import type { BackupStore } from '../platform/backup-store';
+import type { LocalDateTime } from '../../domain/local-date-time';
+import type { BackupStore } from '../../platform/backup-store';
 import { pruneBackupFiles, writeBackupFile } from './backup-files';
 
 interface RecoveryOptions {

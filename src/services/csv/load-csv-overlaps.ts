@@ -1,11 +1,11 @@
-import { sumEntriesByRange, type WeekPart } from '../database/bulk-entries';
-import type { Database } from '../database/database';
-import { sumCents } from '../domain/amount';
-import type { RowPeriod } from '../domain/csv/csv-mapping';
-import type { StatDayTotals } from '../domain/csv/day-totals';
-import { listDatedSlots, listSlotDays } from '../domain/csv/slot-calendar';
-import type { EpochDay } from '../domain/epoch-time';
-import type { Week } from '../domain/week';
+import { sumEntriesByRange, type WeekPart } from '../../database/bulk-entries';
+import type { Database } from '../../database/database';
+import { sumCents } from '../../domain/amount';
+import type { RowPeriod } from '../../domain/csv/csv-mapping';
+import type { StatDayTotals } from '../../domain/csv/day-totals';
+import { listDatedSlots, listSlotDays } from '../../domain/csv/slot-calendar';
+import type { EpochDay } from '../../domain/epoch-time';
+import type { Week } from '../../domain/week';
 
 /** The slot or the week that one row of a file stands for. */
 export interface PeriodRange extends WeekPart {

@@ -1,10 +1,10 @@
-import { listEntryExportRows, sumEntriesByRange } from '../database/bulk-entries';
-import type { Database } from '../database/database';
-import { hasStatEntries } from '../database/entry-totals';
-import { findQuotaCents } from '../database/quotas';
-import { listStats } from '../database/stats';
-import { getWeekAt, listLaterWeeksWithEntries, listWeeks } from '../database/weeks';
-import { escapeFormula } from '../domain/csv/cell-text';
+import { listEntryExportRows, sumEntriesByRange } from '../../database/bulk-entries';
+import type { Database } from '../../database/database';
+import { hasStatEntries } from '../../database/entry-totals';
+import { findQuotaCents } from '../../database/quotas';
+import { listStats } from '../../database/stats';
+import { getWeekAt, listLaterWeeksWithEntries, listWeeks } from '../../database/weeks';
+import { escapeFormula } from '../../domain/csv/cell-text';
 import {
   COLUMN_NAMES,
   formatAmountCell,
@@ -12,12 +12,12 @@ import {
   getWeeklyColumnNames,
   listStatLabels,
   type CsvLayout,
-} from '../domain/csv/export-format';
-import type { DecimalMark } from '../domain/csv/parse-amount-cell';
-import { listDatedSlots } from '../domain/csv/slot-calendar';
-import { getDatePart, getTimePart, type LocalDateTime } from '../domain/local-date-time';
-import type { Stat } from '../domain/stat';
-import type { Week } from '../domain/week';
+} from '../../domain/csv/export-format';
+import type { DecimalMark } from '../../domain/csv/parse-amount-cell';
+import { listDatedSlots } from '../../domain/csv/slot-calendar';
+import { getDatePart, getTimePart, type LocalDateTime } from '../../domain/local-date-time';
+import type { Stat } from '../../domain/stat';
+import type { Week } from '../../domain/week';
 
 interface ExportRequest {
   projectId: number;

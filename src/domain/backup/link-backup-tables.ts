@@ -1,15 +1,15 @@
-import { parseDecimal } from './amount';
+import { parseDecimal } from '../amount';
+import { getDatePart, isInRange, type LocalDateTime } from '../local-date-time';
+import type { Project } from '../project';
+import { MAX_ACTIVE_STAT_COUNT, type Stat } from '../stat';
+import type { Week } from '../week';
 import {
   InvalidBackupError,
   type BackupEntry,
   type BackupQuota,
   type BackupTables,
 } from './backup';
-import { getDatePart, isInRange, type LocalDateTime } from './local-date-time';
-import type { Project } from './project';
-import { MAX_ACTIVE_STAT_COUNT, type Stat } from './stat';
 import { validateBackupWeeks, type ProjectWeeks } from './validate-backup-weeks';
-import type { Week } from './week';
 
 /** Pace multiplies a total by up to 7, which must remain a safe integer. */
 const MAX_STAT_VOLUME_CENTS = 1e15;

@@ -1,5 +1,5 @@
-import { formatFileTime, parseFileTime } from './file-name';
-import type { LocalDateTime } from './local-date-time';
+import { formatFileTime, parseFileTime } from '../file-name';
+import type { LocalDateTime } from '../local-date-time';
 
 export type BackupKind = 'automatic' | 'recovery';
 

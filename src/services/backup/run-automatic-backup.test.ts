@@ -1,6 +1,6 @@
-import { buildStoredBackups, parseText } from '../../test/backup-builders';
-import { buildTimestamp, createTestDatabase, seedProject } from '../../test/builders';
-import { createFakeBackupStore } from '../../test/fakes/fake-backup-store';
+import { buildStoredBackups, parseText } from '../../../test/backup-builders';
+import { buildTimestamp, createTestDatabase, seedProject } from '../../../test/builders';
+import { createFakeBackupStore } from '../../../test/fakes/fake-backup-store';
 import { runAutomaticBackup, shouldRunAutomaticBackup } from './run-automatic-backup';
 
 const TUESDAY = buildTimestamp('2027-01-05T23:30:00');

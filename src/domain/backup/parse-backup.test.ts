@@ -1,4 +1,4 @@
-import { editExport, parseText, VERSION_1_EXPORT } from '../../test/backup-builders';
+import { editExport, parseText, VERSION_1_EXPORT } from '../../../test/backup-builders';
 
 /** Parses the fixture with `changes` applied to the first row of `table`. */
 function parseWithFirstRow(table, changes) {

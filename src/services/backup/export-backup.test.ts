@@ -1,4 +1,4 @@
-import { buildTimestamp, createTestDatabase, seedEntry, seedProject } from '../../test/builders';
+import { buildTimestamp, createTestDatabase, seedEntry, seedProject } from '../../../test/builders';
 import {
   createBackupExport,
   deferExportReminder,

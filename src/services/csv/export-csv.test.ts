@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { weekStartArbitrary } from '../../test/arbitraries';
-import { changeProject, createTestDatabase, seedEntry, seedProject } from '../../test/builders';
-import { importCsvText, listWeeklyTotals } from '../../test/csv';
-import { fromUtcDate } from '../domain/local-date-time';
-import { createMissingWeeks } from './create-missing-weeks';
+import { weekStartArbitrary } from '../../../test/arbitraries';
+import { changeProject, createTestDatabase, seedEntry, seedProject } from '../../../test/builders';
+import { importCsvText, listWeeklyTotals } from '../../../test/csv';
+import { fromUtcDate } from '../../domain/local-date-time';
+import { createMissingWeeks } from '../create-missing-weeks';
 import { exportCsv } from './export-csv';
 
 const NOW = '2027-01-07T16:00:00';

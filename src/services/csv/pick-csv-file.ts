@@ -1,8 +1,8 @@
-import { CsvError } from '../domain/csv/csv-error';
-import type { CsvTable } from '../domain/csv/csv-table';
-import { parseCsvTable } from '../domain/csv/parse-csv-table';
-import type { FilePicker } from '../platform/file-picker';
-import { pickTextFile } from './pick-text-file';
+import { CsvError } from '../../domain/csv/csv-error';
+import type { CsvTable } from '../../domain/csv/csv-table';
+import { parseCsvTable } from '../../domain/csv/parse-csv-table';
+import type { FilePicker } from '../../platform/file-picker';
+import { pickTextFile } from '../pick-text-file';
 
 const MAX_CSV_SIZE_MB = 25;
 const MAX_CSV_SIZE_BYTES = MAX_CSV_SIZE_MB * 1_000_000;

@@ -1,13 +1,13 @@
-import { deleteEntriesInRanges, insertEntries } from '../database/bulk-entries';
-import type { Database } from '../database/database';
-import { getProject } from '../database/projects';
-import { runTransaction } from '../database/run-transaction';
-import { listWeeks } from '../database/weeks';
-import type { StatDayTotals } from '../domain/csv/day-totals';
-import { listDatedSlots, type DatedSlot } from '../domain/csv/slot-calendar';
-import type { Entry } from '../domain/entry';
-import { getDatePart } from '../domain/local-date-time';
-import { ensureWeekAt } from './ensure-week-at';
+import { deleteEntriesInRanges, insertEntries } from '../../database/bulk-entries';
+import type { Database } from '../../database/database';
+import { getProject } from '../../database/projects';
+import { runTransaction } from '../../database/run-transaction';
+import { listWeeks } from '../../database/weeks';
+import type { StatDayTotals } from '../../domain/csv/day-totals';
+import { listDatedSlots, type DatedSlot } from '../../domain/csv/slot-calendar';
+import type { Entry } from '../../domain/entry';
+import { getDatePart } from '../../domain/local-date-time';
+import { ensureWeekAt } from '../ensure-week-at';
 import { listPeriodRanges, loadOverlaps } from './load-csv-overlaps';
 import type { CsvPreview } from './load-csv-preview';
 

@@ -1,16 +1,16 @@
-import { editExport, importText, parseText, VERSION_1_EXPORT } from '../../test/backup-builders';
+import { editExport, importText, parseText, VERSION_1_EXPORT } from '../../../test/backup-builders';
 import {
   buildTimestamp,
   changeProject,
   createTestDatabase,
   seedProject,
-} from '../../test/builders';
-import { readBackupTables } from '../database/backup-tables';
-import { getMeta } from '../database/meta';
-import { listProjects } from '../database/projects';
-import { findQuotaCents } from '../database/quotas';
-import { getWeekAt } from '../database/weeks';
-import { createMissingWeeks } from './create-missing-weeks';
+} from '../../../test/builders';
+import { readBackupTables } from '../../database/backup-tables';
+import { getMeta } from '../../database/meta';
+import { listProjects } from '../../database/projects';
+import { findQuotaCents } from '../../database/quotas';
+import { getWeekAt } from '../../database/weeks';
+import { createMissingWeeks } from '../create-missing-weeks';
 import { importBackup } from './import-backup';
 import { serializeBackup } from './serialize-backup';
 

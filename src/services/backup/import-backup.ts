@@ -1,10 +1,10 @@
-import { replaceBackupTables, summarizeTables } from '../database/backup-tables';
-import type { Database } from '../database/database';
-import { getMeta, updateLastExportAt } from '../database/meta';
-import { runTransaction } from '../database/run-transaction';
-import { summarizeBackup, type Backup, type DataSummary } from '../domain/backup';
-import type { LocalDateTime } from '../domain/local-date-time';
-import { ensureCurrentWeeks } from './create-missing-weeks';
+import { replaceBackupTables, summarizeTables } from '../../database/backup-tables';
+import type { Database } from '../../database/database';
+import { getMeta, updateLastExportAt } from '../../database/meta';
+import { runTransaction } from '../../database/run-transaction';
+import { summarizeBackup, type Backup, type DataSummary } from '../../domain/backup/backup';
+import type { LocalDateTime } from '../../domain/local-date-time';
+import { ensureCurrentWeeks } from '../create-missing-weeks';
 import { fillWeekGaps } from './fill-week-gaps';
 
 /** An export is kept outside the app; a stored backup is lost with it. */

@@ -1,4 +1,3 @@
-import { InvalidBackupError } from './backup';
 import {
   addDays,
   countCalendarDays,
@@ -6,8 +5,9 @@ import {
   getDatePart,
   SUPPORTED_RANGE,
   type LocalDateTime,
-} from './local-date-time';
-import type { Week } from './week';
+} from '../local-date-time';
+import type { Week } from '../week';
+import { InvalidBackupError } from './backup';
 
 /** The weeks that contain the first and last supported times extend beyond them. */
 const EARLIEST_START = addDays(SUPPORTED_RANGE.startsAt, -31);

@@ -1,12 +1,12 @@
-import type { Database } from '../database/database';
-import { getMeta, updateLastExportAt, updateReminderDeferredAt } from '../database/meta';
-import { runTransaction } from '../database/run-transaction';
-import { MAX_BACKUP_SIZE_BYTES, MAX_BACKUP_SIZE_MB } from '../domain/backup';
-import { isExportReminderDue } from '../domain/backup-schedule';
-import { formatFileTime } from '../domain/file-name';
-import type { Timestamp } from '../domain/local-date-time';
-import { RefusalError } from '../domain/refusal-error';
-import type { ExportFile } from '../platform/share-sheet';
+import type { Database } from '../../database/database';
+import { getMeta, updateLastExportAt, updateReminderDeferredAt } from '../../database/meta';
+import { runTransaction } from '../../database/run-transaction';
+import { MAX_BACKUP_SIZE_BYTES, MAX_BACKUP_SIZE_MB } from '../../domain/backup/backup';
+import { isExportReminderDue } from '../../domain/backup/backup-schedule';
+import { formatFileTime } from '../../domain/file-name';
+import type { Timestamp } from '../../domain/local-date-time';
+import { RefusalError } from '../../domain/refusal-error';
+import type { ExportFile } from '../../platform/share-sheet';
 import { serializeBackup } from './serialize-backup';
 
 /** Refuses to create a file that import would refuse. */

@@ -1,5 +1,5 @@
-import { VERSION_1_EXPORT } from '../../test/backup-builders';
-import { buildPickedFile } from '../../test/fakes/fake-file-picker';
+import { VERSION_1_EXPORT } from '../../../test/backup-builders';
+import { buildPickedFile } from '../../../test/fakes/fake-file-picker';
 import { pickBackup } from './read-backup';
 
 function pickContent(content, overrides = {}) {

@@ -1,16 +1,16 @@
-import { parseText } from '../../test/backup-builders';
+import { parseText } from '../../../test/backup-builders';
 import {
   buildTimestamp,
   changeProject,
   createTestDatabase,
   seedEntry,
   seedProject,
-} from '../../test/builders';
-import { importCsvText, listStoredAmounts, previewCsvText } from '../../test/csv';
-import { listWeeks } from '../database/weeks';
-import { fromEpochDay, toEpochDay } from '../domain/epoch-time';
-import { createMissingWeeks } from './create-missing-weeks';
-import { serializeBackup } from './serialize-backup';
+} from '../../../test/builders';
+import { importCsvText, listStoredAmounts, previewCsvText } from '../../../test/csv';
+import { listWeeks } from '../../database/weeks';
+import { fromEpochDay, toEpochDay } from '../../domain/epoch-time';
+import { serializeBackup } from '../backup/serialize-backup';
+import { createMissingWeeks } from '../create-missing-weeks';
 
 const NOW = '2027-01-05T16:00:00';
 

@@ -1,9 +1,9 @@
-import type { Database } from '../database/database';
-import { getMeta, updateLastAutoBackupAt } from '../database/meta';
-import { runTransaction } from '../database/run-transaction';
-import { isAutomaticBackupDue } from '../domain/backup-schedule';
-import { isInRange, SUPPORTED_RANGE, type Timestamp } from '../domain/local-date-time';
-import type { BackupStore } from '../platform/backup-store';
+import type { Database } from '../../database/database';
+import { getMeta, updateLastAutoBackupAt } from '../../database/meta';
+import { runTransaction } from '../../database/run-transaction';
+import { isAutomaticBackupDue } from '../../domain/backup/backup-schedule';
+import { isInRange, SUPPORTED_RANGE, type Timestamp } from '../../domain/local-date-time';
+import type { BackupStore } from '../../platform/backup-store';
 import { pruneBackupFiles, writeBackupFile } from './backup-files';
 import { hasDataToBackUp, serializeBackup } from './serialize-backup';
 

@@ -1,12 +1,12 @@
 // What the error screen can do while the app has no working connection.
-import type { Database } from '../database/database';
-import { initializeDatabase, NewerSchemaError } from '../database/initialize-database';
-import type { Backup } from '../domain/backup';
-import { compareNewestFirst, type BackupFile } from '../domain/backup-file';
-import type { LocalDateTime } from '../domain/local-date-time';
-import type { BackupStore } from '../platform/backup-store';
-import type { Dependencies } from '../platform/dependencies';
-import type { ExportFile } from '../platform/share-sheet';
+import type { Database } from '../../database/database';
+import { initializeDatabase, NewerSchemaError } from '../../database/initialize-database';
+import type { Backup } from '../../domain/backup/backup';
+import { compareNewestFirst, type BackupFile } from '../../domain/backup/backup-file';
+import type { LocalDateTime } from '../../domain/local-date-time';
+import type { BackupStore } from '../../platform/backup-store';
+import type { Dependencies } from '../../platform/dependencies';
+import type { ExportFile } from '../../platform/share-sheet';
 import { listBackupFiles } from './backup-files';
 import { importBackup, type BackupSource } from './import-backup';
 import { readStoredText } from './read-backup';

@@ -1,14 +1,14 @@
-import type { Database } from '../database/database';
-import { upsertQuotas } from '../database/quotas';
-import { insertWeek, listWeeks } from '../database/weeks';
+import type { Database } from '../../database/database';
+import { upsertQuotas } from '../../database/quotas';
+import { insertWeek, listWeeks } from '../../database/weeks';
 import {
   addDays,
   countCalendarDays,
   DAYS_PER_WEEK,
   type TimeRange,
-} from '../domain/local-date-time';
-import type { Project } from '../domain/project';
-import { loadDefaultQuotas } from './load-default-quotas';
+} from '../../domain/local-date-time';
+import type { Project } from '../../domain/project';
+import { loadDefaultQuotas } from '../load-default-quotas';
 
 /** Makes the weeks of `project` contiguous, as missed weeks. Runs in the caller's transaction. */
 export function fillWeekGaps(database: Database, project: Project): void {

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { LocalDateTime } from '../local-date-time';
+import { RefusalError } from '../refusal-error';
 import { InvalidBackupError, type Backup, type BackupTables } from './backup';
 import {
   entryRowSchema,
@@ -9,8 +11,6 @@ import {
   weekRowSchema,
 } from './backup-row-schemas';
 import { linkBackupTables } from './link-backup-tables';
-import type { LocalDateTime } from './local-date-time';
-import { RefusalError } from './refusal-error';
 
 const MAX_QUOTED_LENGTH = 50;
 

@@ -1,6 +1,6 @@
 // One row of each list in a backup file. Unknown fields are dropped; added fields are optional.
 import { z } from 'zod';
-import { formatDecimal, MAX_AMOUNT_CENTS, parseDecimal } from './amount';
+import { formatDecimal, MAX_AMOUNT_CENTS, parseDecimal } from '../amount';
 import {
   currencyCodeSchema,
   decimalsSchema,
@@ -13,8 +13,8 @@ import {
   statNameSchema,
   weekdaySchema,
   weekendDaysSchema,
-} from './field-schemas';
-import { MAX_ACTIVE_STAT_COUNT } from './stat';
+} from '../field-schemas';
+import { MAX_ACTIVE_STAT_COUNT } from '../stat';
 
 /** SQLite counts on from the largest id, and the ids that follow must remain safe integers. */
 const MAX_ID = 1e15;

@@ -1,9 +1,9 @@
-import { readBackupTables } from '../database/backup-tables';
-import type { Database } from '../database/database';
-import { SCHEMA_VERSION } from '../database/initialize-database';
-import { listProjects } from '../database/projects';
-import type { Backup } from '../domain/backup';
-import type { Timestamp } from '../domain/local-date-time';
+import { readBackupTables } from '../../database/backup-tables';
+import type { Database } from '../../database/database';
+import { SCHEMA_VERSION } from '../../database/initialize-database';
+import { listProjects } from '../../database/projects';
+import type { Backup } from '../../domain/backup/backup';
+import type { Timestamp } from '../../domain/local-date-time';
 
 /** Returns all data as the text of a backup file. */
 export function serializeBackup(database: Database, now: Timestamp): string {

@@ -1,13 +1,13 @@
-import type { Database } from '../database/database';
-import { getStat } from '../database/stats';
-import { getWeekAt, listWeeks } from '../database/weeks';
-import { sumCents } from '../domain/amount';
-import { getRowPeriod, type RowPeriod } from '../domain/csv/csv-mapping';
-import { findDateSpan, type DateSpan, type StatDayTotals } from '../domain/csv/day-totals';
-import { readCsvRows, type CsvReading, type CsvRequest } from '../domain/csv/read-csv-rows';
-import { createSlotCalendar } from '../domain/csv/slot-calendar';
-import type { LocalDateTime } from '../domain/local-date-time';
-import type { Stat } from '../domain/stat';
+import type { Database } from '../../database/database';
+import { getStat } from '../../database/stats';
+import { getWeekAt, listWeeks } from '../../database/weeks';
+import { sumCents } from '../../domain/amount';
+import { getRowPeriod, type RowPeriod } from '../../domain/csv/csv-mapping';
+import { findDateSpan, type DateSpan, type StatDayTotals } from '../../domain/csv/day-totals';
+import { readCsvRows, type CsvReading, type CsvRequest } from '../../domain/csv/read-csv-rows';
+import { createSlotCalendar } from '../../domain/csv/slot-calendar';
+import type { LocalDateTime } from '../../domain/local-date-time';
+import type { Stat } from '../../domain/stat';
 import { listPeriodRanges, loadOverlaps, type PeriodRange } from './load-csv-overlaps';
 
 interface StatPreview {

@@ -1,5 +1,5 @@
-import { buildStoredBackups } from '../../test/backup-builders';
-import { createFakeBackupStore } from '../../test/fakes/fake-backup-store';
+import { buildStoredBackups } from '../../../test/backup-builders';
+import { createFakeBackupStore } from '../../../test/fakes/fake-backup-store';
 import { runWithRecoveryBackup } from './run-with-recovery-backup';
 
 function runChange(backupStore, text) {

@@ -1,8 +1,8 @@
-import type { Database } from '../database/database';
-import { findProject } from '../database/projects';
-import { listActiveStats } from '../database/stats';
-import type { Project } from '../domain/project';
-import type { Stat } from '../domain/stat';
+import type { Database } from '../../database/database';
+import { findProject } from '../../database/projects';
+import { listActiveStats } from '../../database/stats';
+import type { Project } from '../../domain/project';
+import type { Stat } from '../../domain/stat';
 
 export interface ProjectStats {
   project: Project;

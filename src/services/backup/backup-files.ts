@@ -4,12 +4,12 @@ import {
   selectBackupFiles,
   type BackupFile,
   type BackupKind,
-} from '../domain/backup-file';
-import { decodeUtf8 } from '../domain/decode-utf8';
-import { getUnusedFileName } from '../domain/file-name';
-import type { LocalDateTime } from '../domain/local-date-time';
-import type { BackupStore } from '../platform/backup-store';
-import type { ExportFile } from '../platform/share-sheet';
+} from '../../domain/backup/backup-file';
+import { decodeUtf8 } from '../../domain/decode-utf8';
+import { getUnusedFileName } from '../../domain/file-name';
+import type { LocalDateTime } from '../../domain/local-date-time';
+import type { BackupStore } from '../../platform/backup-store';
+import type { ExportFile } from '../../platform/share-sheet';
 
 /** One fixed name, so the next write replaces what an interrupted one left. */
 const TEMPORARY_FILE_NAME = 'incomplete.tmp';
