@@ -1,5 +1,5 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { closeScreen } from '../../components/close-screen';
 import type { CsvMapping } from '../../domain/csv/csv-mapping';
 import { suggestMapping } from '../../domain/csv/suggest-mapping';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
@@ -33,7 +33,7 @@ export function FileImport({ project, stats, file }: ProjectStats & { file: CsvF
   ): Promise<void> {
     if (!(await importPreview({ preview: shownPreview, overlapChoice }))) return;
     disableDiscardGuard();
-    closeScreen();
+    router.back();
   }
 
   if (!preview) {

@@ -1,6 +1,5 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
-import { closeScreen } from '../../components/close-screen';
 import { HeaderButton } from '../../components/header-button';
 import { Screen } from '../../components/screen';
 
@@ -13,7 +12,7 @@ interface ImportStepProps extends ComponentProps<typeof Screen> {
 /** One step of the import, with its main action in the footer. */
 export function ImportStep({ title, onBack, ...screenProps }: ImportStepProps): ReactNode {
   function renderLeftButton(): ReactNode {
-    return <HeaderButton label={onBack ? 'Back' : 'Cancel'} onPress={onBack ?? closeScreen} />;
+    return <HeaderButton label={onBack ? 'Back' : 'Cancel'} onPress={onBack ?? router.back} />;
   }
 
   return (
