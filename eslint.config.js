@@ -51,8 +51,27 @@ const IMPORT_ZONES = [
 ];
 
 const MISSING_IN_HERMES = 'Hermes lacks this API on at least one platform.';
+const NO_NETWORK = 'The app uses no network.';
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const NETWORK_METHODS = ['downloadFileAsync', 'createDownloadTask', 'upload', 'createUploadTask'];
 const BROWSER_GLOBALS = ['window', 'document', 'navigator', 'localStorage'];
+
+const RESTRICTED_IMPORTS = [
+  { name: 'expo/fetch', message: NO_NETWORK },
+  { name: 'expo-file-system', importNames: ['DownloadTask', 'UploadTask'], message: NO_NETWORK },
+  { name: 'expo-file-system/legacy', message: `${NO_NETWORK} Import expo-file-system.` },
+  { name: 'date-fns', message: 'Metro bundles the whole index. Import date-fns/<function>.' },
+  {
+    name: 'lucide-react-native',
+    allowTypeImports: true,
+    message: 'Metro bundles the whole index. Import lucide-react-native/icons/<name>.',
+  },
+];
+
+const FRAMEWORK_IMPORTS = {
+  regex: '^@?(react|expo)\\b',
+  message: 'This layer runs without React and Expo. Take an interface of platform/ as a parameter.',
+};
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'coverage']),
@@ -93,25 +112,16 @@ module.exports = defineConfig([
           checkGlobalObject: true,
           globalObjects: ['global'],
           globals: [
-            ...NETWORK_GLOBALS.map((name) => ({ name, message: 'The app uses no network.' })),
+            ...NETWORK_GLOBALS.map((name) => ({ name, message: NO_NETWORK })),
             ...BROWSER_GLOBALS.map((name) => ({ name, message: 'Browser code belongs in dev/.' })),
             { name: 'Temporal', message: `${MISSING_IN_HERMES} Use domain/local-date-time.` },
           ],
         },
       ],
-      'no-restricted-imports': [
-        'error',
-        { name: 'expo/fetch', message: 'The app uses no network.' },
-        { name: 'date-fns', message: 'Metro bundles the whole index. Import date-fns/<function>.' },
-        {
-          name: 'lucide-react-native',
-          allowTypeImports: true,
-          message: 'Metro bundles the whole index. Import lucide-react-native/icons/<name>.',
-        },
-      ],
+      'no-restricted-imports': ['error', { paths: RESTRICTED_IMPORTS }],
       'no-restricted-properties': [
         'error',
-        { property: 'downloadFileAsync', message: 'The app uses no network.' },
+        ...NETWORK_METHODS.map((property) => ({ property, message: NO_NETWORK })),
         { property: 'toSorted', message: `${MISSING_IN_HERMES} Use [...array].sort().` },
         { property: 'formatRange', message: MISSING_IN_HERMES },
         { property: 'formatToParts', message: MISSING_IN_HERMES },
@@ -125,6 +135,17 @@ module.exports = defineConfig([
           selector: 'Property[key.name="hour12"]',
           message: 'Android can print "24:30". Use hourCycle.',
         },
+      ],
+    },
+  },
+  {
+    name: 'framework-free layers',
+    files: ['src/{domain,database,formatting,services}/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: RESTRICTED_IMPORTS, patterns: [FRAMEWORK_IMPORTS] },
       ],
     },
   },
