@@ -1,12 +1,9 @@
-import { act } from '@testing-library/react-native';
-import { router } from 'expo-router';
-import { flushUpdates, pressButton, type renderApp } from './render-app';
+import { openRoute, pressButton, type renderApp } from './render-app';
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 export async function openSpreadsheets(projectId: number) {
-  await act(() => router.navigate(`/projects/${projectId}/spreadsheets`));
-  await flushUpdates();
+  await openRoute(`/projects/${projectId}/spreadsheets`);
 }
 
 export async function openCsvFile(

@@ -41,6 +41,8 @@ export async function renderApp(
   });
   await emitSafeAreaInsets();
   await flushUpdates();
+  // The router has now mounted a second safe-area provider.
+  await emitSafeAreaInsets();
 
   return {
     ...dependencies,
@@ -94,6 +96,11 @@ export async function pressRepeatedly(name: string, tapCount: number) {
   await flushUpdates();
 }
 
+export async function openRoute(route: string) {
+  await act(() => router.navigate(route));
+  await flushUpdates();
+}
+
 /** Stands for the header's back button, Android's Back button and the iOS swipe. */
 export async function goBack() {
   await act(() => router.back());
@@ -112,7 +119,7 @@ export async function flushUpdates() {
 
 /** Reports the insets of an Android phone with a three-button navigation bar. */
 async function emitSafeAreaInsets() {
-  const [provider] = screen.container.queryAll(({ type }) => type === 'RNCSafeAreaProvider');
+  const provider = screen.container.queryAll(({ type }) => type === 'RNCSafeAreaProvider').at(-1);
   const insets = { top: 24, right: 0, bottom: 48, left: 0 };
   await fireEvent(provider, 'insetsChange', { nativeEvent: { insets } });
 }

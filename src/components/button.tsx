@@ -42,5 +42,5 @@ export function Button({
 }
 
 const styles = StyleSheet.create({
-  button: { padding: spacing.md, borderRadius: radius.control },
+  button: { maxWidth: '100%', padding: spacing.md, borderRadius: radius.control },
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestDatabase, seedProject } from '../../../test/builders';
-import { renderApp, renderDashboard } from '../../../test/render-app';
+import { openRoute, renderApp, renderDashboard } from '../../../test/render-app';
 import { listWeeks } from '../../database/weeks';
 
 const MONDAY_NIGHT = '2027-01-04T23:59:30';
@@ -50,3 +50,14 @@ it('opens once a wrong date is corrected', async () => {
 
   expect(screen.getByText('Cafe')).toBeVisible();
 });
+
+it.each(['/unknown', '/projects/99', '/projects/abc/history', '/forms/edit-entry?entryId=99'])(
+  'returns to the Projects list from the link %s',
+  async (route) => {
+    await renderApp(database, MONDAY_NIGHT);
+
+    await openRoute(route);
+
+    expect(screen.getByRole('button', { name: 'New project' })).toBeVisible();
+  },
+);
