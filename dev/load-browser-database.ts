@@ -6,6 +6,8 @@ import type { Dependencies } from '../src/platform/dependencies';
 import { createSqlJsDatabase } from './sql-js-database';
 
 const STORAGE_KEY = 'database';
+/** Saving copies the whole database, which a phone never does, so the screen updates first. */
+const SAVE_DELAY_MS = 250;
 
 /** Loads the preview's database from IndexedDB. */
 export async function loadBrowserDatabase(): Promise<
@@ -26,7 +28,7 @@ export async function loadBrowserDatabase(): Promise<
   };
 }
 
-/** Saves to IndexedDB after each commit that changed the database. */
+/** Saves to IndexedDB shortly after a commit, or before a reload. */
 function createPersistentDatabase(connection: SqlJsConnection): Database {
   const database = createSqlJsDatabase(connection);
 
@@ -37,11 +39,14 @@ function createPersistentDatabase(connection: SqlJsConnection): Database {
     database.execute('PRAGMA foreign_keys = ON');
   }
 
+  addEventListener('beforeunload', saveChanges);
+
   return {
     ...database,
+    close: () => removeEventListener('beforeunload', saveChanges),
     execute(sql) {
       database.execute(sql);
-      if (sql === 'COMMIT') saveChanges();
+      if (sql === 'COMMIT') setTimeout(saveChanges, SAVE_DELAY_MS);
     },
   };
 }

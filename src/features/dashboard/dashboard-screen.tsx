@@ -1,6 +1,6 @@
 import { router, Stack } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { WeekChart } from '../../components/charts/week-chart';
 import { EmptyState } from '../../components/empty-state';
@@ -8,7 +8,7 @@ import { HeaderButton } from '../../components/header-button';
 import { Screen } from '../../components/screen';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useIdParameter } from '../../hooks/use-id-parameter';
-import { loadDashboard } from '../../services/load-dashboard';
+import { loadDashboard, type Dashboard } from '../../services/load-dashboard';
 import { DashboardLinks } from './dashboard-links';
 import { StatCard } from './stat-card';
 import { WeekHeading } from './week-heading';
@@ -18,8 +18,12 @@ export function DashboardScreen(): ReactNode {
   const dashboard = useDatabaseQuery(['dashboard', projectId], (database, now) =>
     loadDashboard(database, projectId, now),
   );
-  if (!dashboard) return null;
+  return dashboard && <DashboardView dashboard={dashboard} />;
+}
 
+/** Memoized, so that losing focus does not redraw the cards while the next screen opens. */
+const DashboardView = memo(function DashboardView({ dashboard }: { dashboard: Dashboard }) {
+  const projectId = dashboard.project.id;
   const hasStats = dashboard.statReports.length > 0;
 
   function renderEditButton(): ReactNode {
@@ -60,4 +64,4 @@ export function DashboardScreen(): ReactNode {
       )}
     </Screen>
   );
-}
+});
