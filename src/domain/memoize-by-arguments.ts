@@ -1,12 +1,9 @@
-/** Caches results without eviction, so `create` must have few distinct, JSON-serializable inputs. */
+import { memoizeByKey } from './memoize-by-key';
+
+/** Caches results without eviction, so `create` must have few distinct inputs, all JSON values. */
 export function memoizeByArguments<Arguments extends unknown[], Result extends object>(
   create: (...args: Arguments) => Result,
 ): (...args: Arguments) => Result {
-  const resultsByKey = new Map<string, Result>();
-  return (...args) => {
-    const key = JSON.stringify(args);
-    const result = resultsByKey.get(key) ?? create(...args);
-    resultsByKey.set(key, result);
-    return result;
-  };
+  const getResult = memoizeByKey((json: string) => create(...(JSON.parse(json) as Arguments)));
+  return (...args) => getResult(JSON.stringify(args));
 }
