@@ -46,3 +46,28 @@ it('names both dates of a column that mixes orders', () => {
 
   expect(questions[0].message).toContain('mixes two formats, as in “13/1/2026” and “1/14/2026”');
 });
+
+describe('dates of three two-digit numbers', () => {
+  it('refuses a leading year, naming the column, a value and the fix', () => {
+    expect(() => detectColumns('26-12-01;5', '26-12-02;5')).toThrow(
+      'The dates in the column “Date”, such as “26-12-01”, seem to start with a two-digit year. Save them with four-digit years and try again.',
+    );
+  });
+
+  it.each([
+    ['times', ['26/12/01 9:30;5', '26/12/02 14:30;5']],
+    ['a totals row', ['26-12-01;5', '26-12-02;5', 'Total;10']],
+    ['two years', ['26.12.30;5', '26.12.31;5', '27.01.01;5']],
+  ])('refuses a leading year in a column with %s', (_, rows) => {
+    expect(() => detectColumns(...rows)).toThrow('two-digit year');
+  });
+
+  it.each([
+    ['the first field varies more than the last', ['26-12-26;5', '27-12-26;5']],
+    ['both fields vary equally', ['31-12-26;5', '13-01-27;5']],
+    ['one first field is below 13', ['31-12-24;5', '31-12-25;5', '12-12-26;5']],
+    ['one date has a four-digit year', ['31-12-24;5', '31-12-25;5', '31-12-2026;5']],
+  ])('reads the day first if %s', (_, rows) => {
+    expect(detectColumns(...rows)).toMatchObject({ formats: { dateOrder: 'dmy' }, questions: [] });
+  });
+});

@@ -3,6 +3,7 @@ import { listSummedColumns, type CsvMapping } from './csv-mapping';
 import { getColumnName, type CsvTable } from './csv-table';
 import { DECIMAL_MARKS, parseAmountCell, type DecimalMark } from './parse-amount-cell';
 import { DATE_ORDERS, getDateText, parseDateText, type DateOrder } from './parse-date-cell';
+import { validateYearPosition } from './validate-year-position';
 
 export interface CsvFormats {
   dateOrder: DateOrder;
@@ -29,7 +30,7 @@ interface ColumnFormat<Format> {
   ambiguity: Pick<FormatQuestion, 'message' | 'example'> | null;
 }
 
-/** Decides the date order and each decimal mark from the whole of their columns. */
+/** Decides the date order and each decimal mark from their whole columns, or throws `CsvError`. */
 export function detectFormats(table: CsvTable, mapping: CsvMapping): FormatDetection {
   const { dateColumnIndex } = mapping;
   const dateColumn = detectDateOrder(table, dateColumnIndex);
@@ -48,9 +49,12 @@ export function detectFormats(table: CsvTable, mapping: CsvMapping): FormatDetec
 }
 
 function detectDateOrder(table: CsvTable, columnIndex: number): ColumnFormat<DateOrder> {
+  const columnName = getColumnName(table, columnIndex);
+  const dateTexts = [...new Set(table.rows.map((cells) => getDateText(cells[columnIndex] ?? '')))];
+  validateYearPosition(columnName, dateTexts);
   return chooseFormat(
-    getColumnName(table, columnIndex),
-    table.rows.map((cells) => getDateText(cells[columnIndex] ?? '')),
+    columnName,
+    dateTexts,
     DATE_ORDERS,
     (text, dateOrder) => parseDateText(text, dateOrder)?.epochDay,
   );
@@ -59,7 +63,7 @@ function detectDateOrder(table: CsvTable, columnIndex: number): ColumnFormat<Dat
 function detectDecimalMark(table: CsvTable, columnIndex: number): ColumnFormat<DecimalMark> {
   return chooseFormat(
     getColumnName(table, columnIndex),
-    table.rows.map((cells) => cells[columnIndex] ?? ''),
+    [...new Set(table.rows.map((cells) => cells[columnIndex] ?? ''))],
     DECIMAL_MARKS,
     (text, decimalMark) => parseAmountCell(text, decimalMark)?.cents,
   );
@@ -75,7 +79,7 @@ function chooseFormat<Format>(
   let firstOnlyValue: string | null = null;
   let secondOnlyValue: string | null = null;
   let example: string | null = null;
-  for (const value of new Set(values)) {
+  for (const value of values) {
     const firstResult = parseValue(value, firstFormat);
     const secondResult = parseValue(value, secondFormat);
     if (firstResult === secondResult) continue;
