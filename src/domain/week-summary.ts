@@ -63,7 +63,7 @@ export function findStatResult(summary: WeekSummary, statId: number): StatResult
 }
 
 /** Returns cents by week id and then by stat id. */
-function indexAmounts(amounts: WeekStatAmount[]): Map<number, Map<number, number>> {
+export function indexAmounts(amounts: WeekStatAmount[]): Map<number, Map<number, number>> {
   const amountsByWeek = new Map<number, Map<number, number>>();
   for (const { weekId, statId, cents } of amounts) {
     const amountsByStat = amountsByWeek.get(weekId) ?? new Map<number, number>();

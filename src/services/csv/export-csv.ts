@@ -1,7 +1,7 @@
 import { listEntryExportRows, sumEntriesByRange } from '../../database/bulk-entries';
 import type { Database } from '../../database/database';
-import { hasStatEntries } from '../../database/entry-totals';
-import { findQuotaCents } from '../../database/quotas';
+import { hasStatEntries, listWeekTotals } from '../../database/entry-totals';
+import { listWeekQuotas } from '../../database/quotas';
 import { listStats } from '../../database/stats';
 import { getWeekAt, listLaterWeeksWithEntries, listWeeks } from '../../database/weeks';
 import { escapeFormula } from '../../domain/csv/cell-text';
@@ -18,6 +18,7 @@ import { listDatedSlots } from '../../domain/csv/slot-calendar';
 import { getDatePart, getTimePart, type LocalDateTime } from '../../domain/local-date-time';
 import type { Stat } from '../../domain/stat';
 import type { Week } from '../../domain/week';
+import { indexAmounts } from '../../domain/week-summary';
 
 interface ExportRequest {
   projectId: number;
@@ -74,18 +75,16 @@ function loadDailyTotals(database: Database, weeks: Week[], stats: Stat[]): Tota
 }
 
 function loadWeeklyTotals(database: Database, weeks: Week[], stats: Stat[]): TotalsSheet {
-  const ranges = weeks.map(({ id, startsAt, endsAt }) => ({ weekId: id, startsAt, endsAt }));
-  const statTotals = stats.map(({ id }) => ({
-    statId: id,
-    centsByRange: sumEntriesByRange(database, id, ranges),
-  }));
+  const weekIds = weeks.map((week) => week.id);
+  const totalsByWeek = indexAmounts(listWeekTotals(database, weekIds));
+  const quotasByWeek = indexAmounts(listWeekQuotas(database, weekIds));
   return {
     header: ['Week start', ...listStatLabels(stats).flatMap(getWeeklyColumnNames)],
-    rows: ranges.map((range) => ({
-      startsAt: range.startsAt,
-      amountsCents: statTotals.flatMap(({ statId, centsByRange }) => [
-        centsByRange.get(range) ?? null,
-        findQuotaCents(database, range.weekId, statId),
+    rows: weeks.map((week) => ({
+      startsAt: week.startsAt,
+      amountsCents: stats.flatMap((stat) => [
+        totalsByWeek.get(week.id)?.get(stat.id) ?? null,
+        quotasByWeek.get(week.id)?.get(stat.id) ?? null,
       ]),
     })),
   };
