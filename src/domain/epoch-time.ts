@@ -1,5 +1,5 @@
 // Zone-free dates and times as integers, for loops in which date-fns is too slow.
-import { fromUtcDate, toUtcDate, type LocalDateTime } from './local-date-time';
+import { fromUtcDate, type LocalDateTime } from './local-date-time';
 
 /** Days since 1 January 1970. */
 export type EpochDay = number;
@@ -7,7 +7,7 @@ export type EpochDay = number;
 export const SECONDS_PER_DAY = 86_400;
 
 export function toEpochSeconds(dateTime: LocalDateTime): number {
-  return toUtcDate(dateTime).getTime() / 1000;
+  return Date.parse(`${dateTime}Z`) / 1000;
 }
 
 export function fromEpochSeconds(epochSeconds: number): LocalDateTime {

@@ -1,12 +1,11 @@
-import { SECONDS_PER_DAY, toEpochSeconds } from './epoch-time';
+import { SECONDS_PER_DAY, toEpochSeconds, type EpochDay } from './epoch-time';
 import type { LocalDateTime } from './local-date-time';
-import { memoizeByArguments } from './memoize-by-arguments';
 import { memoizeByKey } from './memoize-by-key';
 
 /** Offsets change only on a quarter hour of UTC. */
 const TRANSITION_STEP_SECONDS = 15 * 60;
 
-const getFieldFormatter = memoizeByArguments(
+const getFieldFormatter = memoizeByKey(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
@@ -36,10 +35,12 @@ export function createOffsetLookup(timeZone: string): (epochSeconds: number) => 
     (epochSeconds: number) =>
       toEpochSeconds(convertToTimeZone(new Date(epochSeconds * 1000), timeZone)) - epochSeconds,
   );
-  return (epochSeconds) => {
-    const midnightSeconds = epochSeconds - (epochSeconds % SECONDS_PER_DAY);
-    const offsetSeconds = getOffsetSeconds(midnightSeconds);
-    if (offsetSeconds === getOffsetSeconds(midnightSeconds + SECONDS_PER_DAY)) return offsetSeconds;
-    return getOffsetSeconds(epochSeconds - (epochSeconds % TRANSITION_STEP_SECONDS));
-  };
+  const findWholeDayOffsetSeconds = memoizeByKey((epochDay: EpochDay) => {
+    const offsetSeconds = getOffsetSeconds(epochDay * SECONDS_PER_DAY);
+    const nextOffsetSeconds = getOffsetSeconds((epochDay + 1) * SECONDS_PER_DAY);
+    return offsetSeconds === nextOffsetSeconds ? offsetSeconds : null;
+  });
+  return (epochSeconds) =>
+    findWholeDayOffsetSeconds(Math.floor(epochSeconds / SECONDS_PER_DAY)) ??
+    getOffsetSeconds(epochSeconds - (epochSeconds % TRANSITION_STEP_SECONDS));
 }

@@ -76,24 +76,26 @@ function chooseFormat<Format>(
   [firstFormat, secondFormat]: readonly [Format, Format],
   parseValue: (value: string, format: Format) => number | undefined,
 ): ColumnFormat<Format> {
-  let firstOnlyValue: string | null = null;
-  let secondOnlyValue: string | null = null;
-  let example: string | null = null;
-  for (const value of values) {
-    const firstResult = parseValue(value, firstFormat);
-    const secondResult = parseValue(value, secondFormat);
-    if (firstResult === secondResult) continue;
-    if (secondResult === undefined) firstOnlyValue ??= value;
-    else if (firstResult === undefined) secondOnlyValue ??= value;
-    else example ??= value;
+  const example = values.find(
+    (value) => parseValue(value, firstFormat) !== parseValue(value, secondFormat),
+  );
+  if (example === undefined) return { format: firstFormat, ambiguity: null };
+
+  function findExclusiveValue(format: Format, otherFormat: Format): string | undefined {
+    return values.find(
+      (value) =>
+        parseValue(value, format) !== undefined && parseValue(value, otherFormat) === undefined,
+    );
   }
 
+  const firstOnlyValue = findExclusiveValue(firstFormat, secondFormat);
+  const secondOnlyValue = findExclusiveValue(secondFormat, firstFormat);
   if (firstOnlyValue && secondOnlyValue) {
     const message = `The column ${quoteCell(columnName)} mixes two formats, as in ${quoteCell(firstOnlyValue)} and ${quoteCell(secondOnlyValue)}. Only one of them can be imported.`;
     return { format: firstFormat, ambiguity: { message, example: null } };
   }
   if (secondOnlyValue) return { format: secondFormat, ambiguity: null };
-  if (firstOnlyValue || !example) return { format: firstFormat, ambiguity: null };
+  if (firstOnlyValue) return { format: firstFormat, ambiguity: null };
 
   const message = `${quoteCell(example)} in the column ${quoteCell(columnName)} can be read in two ways.`;
   return { format: firstFormat, ambiguity: { message, example } };

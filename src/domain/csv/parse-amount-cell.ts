@@ -1,3 +1,4 @@
+import { parseDecimal } from '../amount';
 import { normalizeText } from './cell-text';
 
 export const DECIMAL_MARKS = ['.', ','] as const;
@@ -38,14 +39,19 @@ const SIGNS_BY_NOTATION = new Map([
 
 /** Reads "$1,149.00", "($33.62)" or "1 234,50 €". Returns null for anything but one amount. */
 export function parseAmountCell(cell: string, decimalMark: DecimalMark): CellAmount | null {
+  // The most common spellings, "12.50" and "$12.50", need none of the slower steps below.
+  const plainCents = decimalMark === '.' ? parseDecimal(cell.replace(/^[$£€]/, '')) : null;
+  if (plainCents !== null) return { cents: plainCents, isRounded: false };
+
   const text = cell.replace(WIDE_FORM_PATTERN, (character) => character.normalize('NFKC'));
   const parts = PARTS_PATTERN.exec(text);
   if (!parts) return null;
   const [, prefix = '', numberText = '', exponent = '0', suffix = ''] = parts;
 
-  const sign = SIGNS_BY_NOTATION.get(removeCurrency(`${prefix}#${suffix}`));
   const digits = DIGITS_PATTERNS[decimalMark].exec(numberText);
-  if (sign === undefined || !digits) return null;
+  if (!digits) return null;
+  const sign = SIGNS_BY_NOTATION.get(removeCurrency(`${prefix}#${suffix}`));
+  if (sign === undefined) return null;
 
   const [, groupedInteger = '', fraction = ''] = digits;
   const integer = groupedInteger.replace(/\D/g, '');

@@ -51,7 +51,7 @@ export function listTimeColumns(table: CsvTable): number[] {
 
 function listMatchingColumns(table: CsvTable, isMatch: (cell: string) => boolean): number[] {
   return [...table.columnNames.keys()].filter((index) =>
-    listSampleCells(table, index).some(isMatch),
+    [...new Set(listSampleCells(table, index))].some(isMatch),
   );
 }
 
