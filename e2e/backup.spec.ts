@@ -12,6 +12,7 @@ test('an exported file brings back a deleted project', async ({ page }) => {
   await pressButton(page, 'Settings');
   await pressButton(page, 'Export to file');
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, 'Share')]);
+  await pressButton(page, 'Yes');
   await page.goBack();
   await pressButton(page, /^Café/);
   await pressButton(page, 'Edit');

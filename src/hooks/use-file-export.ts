@@ -1,3 +1,4 @@
+import type { Dialog } from '../platform/dialogs';
 import type { ExportFile } from '../platform/share-sheet';
 import { storeExportFile } from '../services/backup/backup-files';
 import { useDependencies } from './use-dependencies';
@@ -7,9 +8,17 @@ import { useShowMessage } from './use-show-message';
 const SAVE_ACTION = { label: 'Save to a folder', isDestructive: false };
 const SHARE_ACTION = { label: 'Share', isDestructive: false };
 
+/** A share sheet resolves the same way on cancel, so only the owner knows the result. */
+const SHARE_RESULT_DIALOG: Dialog = {
+  title: 'Did you send or save the file?',
+  message: 'If so, today counts as your last export.',
+  cancelLabel: 'No',
+  actions: [{ label: 'Yes', isDestructive: false }],
+};
+
 /**
  * Returns a function that asks whether to share or to save, and does so with the result of
- * `createFile`. `onExported` is called once the file may have left the app.
+ * `createFile`. `onExported` is called once the file has left the app.
  */
 export function useFileExport<Input = void>(
   createFile: (input: Input) => ExportFile | Promise<ExportFile>,
@@ -28,7 +37,7 @@ export function useFileExport<Input = void>(
     const file = await createFile(input);
     if (await shareSheet.isAvailable()) {
       await shareSheet.shareFile(file);
-      onExported?.();
+      if (onExported && (await dialogs.showDialog(SHARE_RESULT_DIALOG))) onExported();
     } else {
       const path = await storeExportFile(backupStore, file);
       void showMessage('Sharing is not available', `A copy is kept on this phone:\n\n${path}`);

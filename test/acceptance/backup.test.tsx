@@ -23,6 +23,7 @@ it('9. Export and import round trip: returns all data of a deleted project', asy
   await pressButton('Settings');
   await pressButton('Export to file');
   await app.answerDialog('Share');
+  await app.answerDialog('Yes');
   await goBack();
   await pressButton(/^Cafe/);
   await pressButton('Edit');

@@ -25,6 +25,7 @@ it('disappears when deferred', async () => {
 it('disappears after an export', async () => {
   await pressButton('Export to file');
   await app.answerDialog('Share');
+  await app.answerDialog('Yes');
 
   expect(screen.queryByText(REMINDER_TITLE)).toBeNull();
 });
