@@ -67,6 +67,19 @@ export function findLatestEntryAt(
   return row?.at ?? null;
 }
 
+export function hasEntriesInRange(
+  database: Database,
+  weekId: number,
+  statId: number,
+  range: TimeRange,
+): boolean {
+  const rows = database.getAll(
+    'SELECT 1 FROM entries WHERE week_id = ? AND stat_id = ? AND at >= ? AND at < ? LIMIT 1',
+    [weekId, statId, range.startsAt, range.endsAt],
+  );
+  return rows.length > 0;
+}
+
 export function hasWeekEntries(database: Database, weekId: number): boolean {
   return database.getAll('SELECT 1 FROM entries WHERE week_id = ? LIMIT 1', [weekId]).length > 0;
 }

@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 import { insertEntry } from '../database/entries';
-import { sumEntriesInRange } from '../database/entry-totals';
+import { hasEntriesInRange, sumEntriesInRange } from '../database/entry-totals';
 import { findProject } from '../database/projects';
 import { runTransaction } from '../database/run-transaction';
 import { listActiveStats } from '../database/stats';
@@ -19,7 +19,8 @@ import { loadRecentSlots } from './load-recent-slots';
 
 export interface DayTotal {
   stat: Stat;
-  loggedCents: number;
+  /** Null if the slot has no entries. */
+  loggedCents: number | null;
   /** Logged on the slot's date before the slot starts. A till's total for the date includes it. */
   earlierCents: number;
 }
@@ -55,7 +56,7 @@ export function loadDayTotals(
   const earlierWeek = findWeekAt(database, projectId, earlierRange.startsAt);
   const totals = listActiveStats(database, projectId).map((stat) => ({
     stat,
-    loggedCents: sumEntriesInRange(database, week.id, stat.id, slot),
+    loggedCents: findLoggedCents(database, week.id, stat.id, slot),
     earlierCents: earlierWeek
       ? sumEntriesInRange(database, earlierWeek.id, stat.id, earlierRange)
       : 0,
@@ -81,11 +82,21 @@ export function saveDayTotals(
     };
 
     return totals.flatMap(({ statId, totalCents }) => {
-      if (totalCents === null) return [];
-      const amountCents = totalCents - sumEntriesInRange(database, weekId, statId, slot);
-      return amountCents === 0
-        ? []
-        : [insertEntry(database, { ...sharedFields, statId, amountCents })];
+      const loggedCents = findLoggedCents(database, weekId, statId, slot);
+      if (totalCents === null || totalCents === loggedCents) return [];
+      const amountCents = totalCents - (loggedCents ?? 0);
+      return [insertEntry(database, { ...sharedFields, statId, amountCents })];
     });
   });
+}
+
+/** Null differs from zero: a typed 0 is stored, so that the day does not look forgotten. */
+function findLoggedCents(
+  database: Database,
+  weekId: number,
+  statId: number,
+  slot: TimeRange,
+): number | null {
+  if (!hasEntriesInRange(database, weekId, statId, slot)) return null;
+  return sumEntriesInRange(database, weekId, statId, slot);
 }

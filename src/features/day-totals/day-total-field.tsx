@@ -54,16 +54,17 @@ export function DayTotalField({ form, index, data, total }: DayTotalFieldProps):
 
 function formatEffect(
   typedCents: number | null,
-  loggedCents: number,
+  loggedCents: number | null,
   amountStyle: AmountStyle,
 ): string {
   if (typedCents === null || typedCents === loggedCents) {
-    return loggedCents === 0
+    return loggedCents === null
       ? 'Nothing logged yet'
       : `${formatAmount(loggedCents, amountStyle)} logged`;
   }
-  const difference = formatAmount(Math.abs(typedCents - loggedCents), amountStyle);
-  return typedCents > loggedCents ? `Adds ${difference}` : `Subtracts ${difference}`;
+  const differenceCents = typedCents - (loggedCents ?? 0);
+  const difference = formatAmount(Math.abs(differenceCents), amountStyle);
+  return differenceCents >= 0 ? `Adds ${difference}` : `Subtracts ${difference}`;
 }
 
 const styles = StyleSheet.create({

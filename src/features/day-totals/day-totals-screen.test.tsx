@@ -53,20 +53,47 @@ describe('with 600 logged today', () => {
     expect(screen.getByLabelText('Sales total')).toHaveDisplayValue('');
   });
 
-  it("saves a typed total to the day chosen afterwards, at its slot's start", async () => {
-    await fillField('Customers total', '40');
-    await pressControl('radio', 'Monday');
+  it('stores a typed 0 for a stat with nothing logged', async () => {
+    await fillField('Reviews total', '0');
     await pressButton('Save');
 
-    expect(listAddedEntries()).toEqual([{ amount: '40.00', at: '2027-01-04T00:00:00' }]);
+    expect(listAddedEntries()).toEqual([{ amount: '0.00', at: WEDNESDAY }]);
   });
 
-  it('still asks before discarding typed text after a change of day', async () => {
-    await fillField('Customers total', '40');
-    await pressControl('radio', 'Monday');
-    await pressButton('Cancel');
+  describe('and another day picked after typing', () => {
+    beforeEach(async () => {
+      await fillField('Customers total', '40');
+      await pressControl('radio', 'Monday');
+    });
 
-    expect(app.dialogs.getOpenDialog().title).toBe('Discard your changes?');
+    it("moves the typed total to that day's start", async () => {
+      await app.answerDialog('Move to Monday');
+      await pressButton('Save');
+
+      expect(listAddedEntries()).toEqual([{ amount: '40.00', at: '2027-01-04T00:00:00' }]);
+    });
+
+    it('still asks before discarding a moved total', async () => {
+      await app.answerDialog('Move to Monday');
+      await pressButton('Cancel');
+
+      expect(app.dialogs.getOpenDialog().title).toBe('Discard your changes?');
+    });
+
+    it('saves several days in turn', async () => {
+      await app.answerDialog('Save for Wednesday');
+      await fillField('Orders total', '7');
+      await pressControl('radio', 'Tuesday');
+      await app.answerDialog('Save for Monday');
+      await fillField('Reviews total', '2');
+      await pressButton('Save');
+
+      expect(listAddedEntries()).toEqual([
+        { amount: '40.00', at: WEDNESDAY },
+        { amount: '7.00', at: '2027-01-04T00:00:00' },
+        { amount: '2.00', at: '2027-01-05T00:00:00' },
+      ]);
+    });
   });
 
   describe('and four totals typed', () => {

@@ -22,6 +22,7 @@ import { useIdParameter } from '../../hooks/use-id-parameter';
 import { useLocale } from '../../hooks/use-locale';
 import { loadDayTotals, saveDayTotals, type DayTotals } from '../../services/day-totals';
 import { DayTotalField } from './day-total-field';
+import { useDayChange } from './use-day-change';
 import { useDayTotalsForm } from './use-day-totals-form';
 
 export function DayTotalsScreen(): ReactNode {
@@ -48,10 +49,11 @@ function DayTotalsSheet({ data, onDayChange }: DayTotalsSheetProps): ReactNode {
     message: `Saved totals for ${formatWeekday(slot.weekday, 'long', locale)}`,
   }));
   const handleSave = useFormSubmit(form, totalsSave.mutateAsync);
+  const changeDay = useDayChange({ form, slot, save: totalsSave.mutate, onDayChange });
 
   return (
     <FormScreen title="Day totals" onSave={handleSave}>
-      <DayChips slots={recentSlots} at={slot.startsAt} onChange={onDayChange} />
+      <DayChips slots={recentSlots} at={slot.startsAt} onChange={changeDay} />
       <Card>
         <AppText role="heading" variant="strong">
           {formatPeriod(slot, now, locale)}

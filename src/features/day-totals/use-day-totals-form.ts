@@ -24,7 +24,7 @@ export function useDayTotalsForm({ project, slot, totals }: DayTotals): DayTotal
     })
       .refine(
         (totalCents) =>
-          totalCents === null || Math.abs(totalCents - loggedCents) <= MAX_AMOUNT_CENTS,
+          totalCents === null || Math.abs(totalCents - (loggedCents ?? 0)) <= MAX_AMOUNT_CENTS,
         'This differs too much from what is logged',
       )
       .transform((totalCents) => ({ statId: stat.id, totalCents })),
@@ -33,7 +33,7 @@ export function useDayTotalsForm({ project, slot, totals }: DayTotals): DayTotal
     .object({ totals: createListSchema(totalSchemas) })
     .transform((values) => ({ ...values, projectId: project.id, slot }));
   const prefilledTotals = totals.map(({ loggedCents }) =>
-    loggedCents === 0 ? '' : formatAmountInput(loggedCents, languageTag),
+    formatAmountInput(loggedCents, languageTag),
   );
 
   return useForm({
