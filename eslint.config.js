@@ -123,6 +123,7 @@ module.exports = defineConfig([
         'error',
         ...NETWORK_METHODS.map((property) => ({ property, message: NO_NETWORK })),
         { property: 'toSorted', message: `${MISSING_IN_HERMES} Use [...array].sort().` },
+        { property: 'localeCompare', message: 'Hermes creates a collator per call. Use < and >.' },
         { property: 'formatRange', message: MISSING_IN_HERMES },
         { property: 'formatToParts', message: MISSING_IN_HERMES },
         { object: 'Intl', property: 'PluralRules', message: MISSING_IN_HERMES },

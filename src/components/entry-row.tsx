@@ -32,6 +32,8 @@ export function EntryRow({ entry, amountStyle, onDelete }: EntryRowProps): React
         role="button"
         aria-label={`Delete ${amount}, ${time}`}
         onPress={() => onDelete(entry)}
+        // VoiceOver also reaches the button while the row covers it.
+        onAccessibilityTap={() => onDelete(entry)}
         style={[styles.content, { backgroundColor: colors.danger }]}
       >
         <AppText variant="strong" color="onAccent">

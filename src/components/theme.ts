@@ -1,4 +1,4 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { Platform, useColorScheme, type TextStyle } from 'react-native';
 import { getStatColor, STAT_COLORS, type Stat, type StatColor } from '../domain/stat';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
@@ -7,13 +7,16 @@ export const radius = { control: 12, card: 16 };
 export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 
+/** Android 7 and 8 draw every weight below 700 as regular. */
+const SEMIBOLD = Platform.OS === 'android' ? '700' : '600';
+
 export const typography = {
   display: { fontSize: 40, fontWeight: '700' },
   total: { fontSize: 26, fontWeight: '700' },
   title: { fontSize: 20, fontWeight: '700' },
-  strong: { fontSize: 16, fontWeight: '600' },
+  strong: { fontSize: 16, fontWeight: SEMIBOLD },
   body: { fontSize: 16, fontWeight: '400' },
-  label: { fontSize: 14, fontWeight: '600' },
+  label: { fontSize: 14, fontWeight: SEMIBOLD },
   caption: { fontSize: 13, fontWeight: '400' },
 } satisfies Record<string, TextStyle>;
 

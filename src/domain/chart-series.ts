@@ -1,4 +1,4 @@
-import type { LocalDateTime, TimeRange } from './local-date-time';
+import { compareDateTimes, type LocalDateTime, type TimeRange } from './local-date-time';
 import { countWorkingSlots, sumSlotTotals, type Slot, type SlotTotal } from './slot';
 
 export interface ChartPoint {
@@ -38,7 +38,7 @@ export function listCumulativePoints(input: CumulativeInput): ChartPoint[] {
     ...new Set([currentPoint, endPoint]),
   ]
     .filter(({ at }) => week.startsAt <= at && at <= week.endsAt && at <= endPoint.at)
-    .sort((first, second) => first.at.localeCompare(second.at));
+    .sort((first, second) => compareDateTimes(first.at, second.at));
 }
 
 /** Returns the corners of the step line that rises at the end of each working slot. */

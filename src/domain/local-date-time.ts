@@ -85,6 +85,12 @@ export function hasWholeDays(range: TimeRange): boolean {
   return isMidnight(range.startsAt) && isMidnight(range.endsAt);
 }
 
+/** A sort comparator, for oldest first. */
+export function compareDateTimes(first: LocalDateTime, second: LocalDateTime): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
 export function isInRange(dateTime: LocalDateTime, range: TimeRange): boolean {
   return range.startsAt <= dateTime && dateTime < range.endsAt;
 }
