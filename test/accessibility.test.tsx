@@ -16,7 +16,7 @@ const ROUTES = [
   '/projects/1/history',
   '/projects/1/spreadsheets',
   '/weeks/1',
-  '/weeks/3/stats/1',
+  '/stats/1',
   '/forms/new-project',
   '/forms/edit-project?projectId=1',
   '/forms/new-entry?statId=1',

@@ -65,7 +65,7 @@ export async function renderApp(
     /** The app stays in the foreground until a minute after `newNow`. */
     async waitUntil(newNow: string) {
       dependencies.clock.setNow(newNow);
-      await act(() => jest.advanceTimersByTimeAsync(60_000));
+      await waitMilliseconds(60_000);
       await flushUpdates();
     },
   };
@@ -114,7 +114,11 @@ export async function fillField(label: string, text: string) {
 
 /** Each round commits the renders that the previous one caused: a write, a refetch, a navigation. */
 export async function flushUpdates() {
-  for (let round = 0; round < 3; round++) await act(() => jest.advanceTimersByTimeAsync(40));
+  for (let round = 0; round < 3; round++) await waitMilliseconds(40);
+}
+
+export async function waitMilliseconds(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Reports the insets of an Android phone with a three-button navigation bar. */

@@ -3,7 +3,28 @@ import { DAYS_PER_WEEK } from './local-date-time';
 import { listSlots } from './slot';
 import { isFullWeek, type WeekSchedule } from './week';
 
-/** Turns a past weekly total into a valid quota for `week`, or returns null if it cannot be one. */
+/** A full week copies `fullWeekQuotaCents`; a transition week prorates it by working slots. */
+export function calculateDefaultQuota(
+  fullWeekQuotaCents: number | null,
+  week: WeekSchedule,
+  decimals: number,
+): number | null {
+  if (isFullWeek(week)) return fullWeekQuotaCents;
+  const { ownCount, fullWeekCount } = countWorkingWeekdays(week);
+  return scaleQuota(fullWeekQuotaCents, ownCount, fullWeekCount, decimals);
+}
+
+/** The inverse of `calculateDefaultQuota`, for the quota of a transition week. */
+export function calculateFullWeekQuota(
+  quotaCents: number | null,
+  week: WeekSchedule,
+  decimals: number,
+): number | null {
+  const { ownCount, fullWeekCount } = countWorkingWeekdays(week);
+  return scaleQuota(quotaCents, fullWeekCount, ownCount, decimals);
+}
+
+/** Turns a full week's total into a valid quota for `week`, or returns null if it cannot be one. */
 export function suggestQuota(
   totalCents: number | null,
   week: WeekSchedule,
@@ -13,18 +34,21 @@ export function suggestQuota(
   return calculateDefaultQuota(divideCents(totalCents, 1, decimals, 'nearest'), week, decimals);
 }
 
-/** A full week copies `fullWeekQuotaCents`; a transition week prorates it by working slots. */
-export function calculateDefaultQuota(
-  fullWeekQuotaCents: number | null,
-  week: WeekSchedule,
+function countWorkingWeekdays(week: WeekSchedule): { ownCount: number; fullWeekCount: number } {
+  return {
+    ownCount: listSlots(week).filter((slot) => !week.weekendDays.includes(slot.weekday)).length,
+    fullWeekCount: DAYS_PER_WEEK - week.weekendDays.length,
+  };
+}
+
+/** A count of zero stands for a transition week of only weekend days, which has no quota. */
+function scaleQuota(
+  quotaCents: number | null,
+  newDayCount: number,
+  oldDayCount: number,
   decimals: number,
 ): number | null {
-  if (fullWeekQuotaCents === null || isFullWeek(week)) return fullWeekQuotaCents;
-
-  const workingSlots = listSlots(week).filter((slot) => !week.weekendDays.includes(slot.weekday));
-  if (workingSlots.length === 0) return null;
-
-  const fullWeekSlotCount = DAYS_PER_WEEK - week.weekendDays.length;
-  const scaledQuotaCents = fullWeekQuotaCents * workingSlots.length;
-  return divideCents(scaledQuotaCents, fullWeekSlotCount, decimals, 'nearest');
+  if (quotaCents === null || newDayCount === 0 || oldDayCount === 0) return null;
+  const scaledCents = divideCents(quotaCents * newDayCount, oldDayCount, decimals, 'nearest');
+  return Math.min(scaledCents, MAX_AMOUNT_CENTS);
 }

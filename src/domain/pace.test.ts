@@ -92,3 +92,9 @@ describe('with a week from Thursday 14:00', () => {
     expect(findPaceDeadline(slots, '2027-01-14T09:00:00')).toBe('2027-01-14T14:00:00');
   });
 });
+
+it('names no deadline when days start at midnight', () => {
+  const week = { startsAt: '2027-01-04T00:00:00', endsAt: '2027-01-11T00:00:00', weekendDays: [] };
+
+  expect(findPaceDeadline(listSlots(week), '2027-01-05T10:00:00')).toBeNull();
+});

@@ -1,5 +1,5 @@
 import type { ProjectSettings } from './project';
-import { DEFAULT_DECIMALS, STAT_COLORS, type Stat, type StatColor } from './stat';
+import { DEFAULT_DECIMALS, getStatColor, STAT_COLORS, type Stat, type StatColor } from './stat';
 
 export interface StatDraft extends Pick<
   Stat,
@@ -45,8 +45,13 @@ export function createStatDraft(): StatDraft {
   };
 }
 
-/** Copies the settings, active stats and quotas of `draft` into an unnamed new project. */
-export function duplicateProjectDraft(draft: ProjectDraft): ProjectDraft {
-  const activeStats = draft.stats.filter((stat) => !stat.archived);
-  return { ...draft, name: '', stats: activeStats.map((stat) => ({ ...stat, statId: null })) };
+export function toProjectDraft(settings: ProjectSettings, stats: StatDraft[]): ProjectDraft {
+  const { name, weekStartDay, weekStartHour, weekendDays, currencyCode } = settings;
+  return { name, weekStartDay, weekStartHour, weekendDays, currencyCode, stats };
+}
+
+export function toStatDraft(stat: Stat, quotaCents: number | null): StatDraft {
+  const { id: statId, name, kind, decimals, quotaKind, archived } = stat;
+  const color = getStatColor(stat);
+  return { statId, name, kind, decimals, quotaKind, archived, color, quotaCents };
 }

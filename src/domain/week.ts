@@ -40,6 +40,15 @@ export function calculateNextWeekRange(weekStart: WeekStart, startsAt: LocalDate
   return { startsAt, endsAt: setHour(addDays(startsAt, dayCount), weekStart.weekStartHour) };
 }
 
+/** Returns null if `startsAt` is a regular boundary of `weekStart`, which needs no transition. */
+export function findTransitionRange(
+  weekStart: WeekStart,
+  startsAt: LocalDateTime,
+): TimeRange | null {
+  const isRegular = calculateWeekRange(weekStart, startsAt).startsAt === startsAt;
+  return isRegular ? null : calculateNextWeekRange(weekStart, startsAt);
+}
+
 export function calculatePreviousWeekRange(endsAt: LocalDateTime): TimeRange {
   return { startsAt: addDays(endsAt, -DAYS_PER_WEEK), endsAt };
 }

@@ -1,12 +1,11 @@
 import type { Database } from '../database/database';
-import type { Timestamp } from '../domain/local-date-time';
 import type { Dialogs } from '../platform/dialogs';
 import { runWithRecoveryBackup } from '../services/backup/run-with-recovery-backup';
 import { hasDataToBackUp, serializeBackup } from '../services/backup/serialize-backup';
 import { useDatabase } from './use-database';
 import { useDependencies } from './use-dependencies';
 
-type ChangeData = (database: Database, now: Timestamp) => void;
+type ChangeData = (database: Database) => void;
 
 /**
  * Returns a function, to call in a long job, that writes a recovery backup and then calls
@@ -25,7 +24,7 @@ export function useRecoveryBackup(): (changeData: ChangeData) => Promise<boolean
         serializeData: () => (hasDataToBackUp(database) ? serializeBackup(database, now) : null),
         confirmWithoutBackup: () => confirmWithoutBackup(dialogs),
       },
-      () => changeData(database, clock.getNow()),
+      () => changeData(database),
     );
   };
 }

@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useRequiredContext } from './use-required-context';
 
@@ -10,7 +18,7 @@ export interface UndoAction {
   revertChange: () => void;
 }
 
-type SetUndoAction = (action: UndoAction | null) => void;
+type SetUndoAction = Dispatch<SetStateAction<UndoAction | null>>;
 
 /** Long enough to reach the button with a screen reader. */
 const UNDO_TIMEOUT_MS = 10_000;

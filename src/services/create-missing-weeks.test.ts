@@ -12,8 +12,10 @@ beforeEach(async () => {
   ({ projectId, statId } = seedProject(database, { stats: [{ quotaCents: 100_00 }] }));
 });
 
-function listQuotas() {
-  return listWeeks(database, projectId).map((week) => findQuotaCents(database, week.id, statId));
+function listQuotas(quotaStatId = statId) {
+  return listWeeks(database, projectId).map((week) =>
+    findQuotaCents(database, week.id, quotaStatId),
+  );
 }
 
 function listSetupFlags() {
@@ -68,6 +70,18 @@ it('prorates a transition week and then copies the last full week', () => {
   createMissingWeeks(database, '2027-01-15T09:00:00');
 
   expect(listQuotas()).toEqual([100_00, 60_00, 100_00]);
+});
+
+it('scales up the quota of a stat that was added in a transition week', () => {
+  seedEntry(database, statId, 1_00, '2027-01-05T09:00:00');
+  changeProject(database, projectId, '2027-01-05T10:00:00', () => ({ weekStartDay: 4 }));
+  changeProject(database, projectId, '2027-01-12T10:00:00', ({ stats: [sales] }) => ({
+    stats: [sales, { ...sales, statId: null, quotaCents: 30_00 }],
+  }));
+
+  createMissingWeeks(database, '2027-01-15T09:00:00');
+
+  expect(listQuotas(statId + 1)).toEqual([null, 30_00, 50_00]);
 });
 
 it('gives a transition week of only weekend slots no quota', () => {

@@ -2,12 +2,18 @@ import type { Database } from '../database/database';
 import { hasStatEntries } from '../database/entry-totals';
 import { findProject } from '../database/projects';
 import { findQuotaCents } from '../database/quotas';
-import { listStats } from '../database/stats';
+import { listActiveStats, listStats } from '../database/stats';
 import { getWeekAt } from '../database/weeks';
 import type { LocalDateTime } from '../domain/local-date-time';
-import type { ProjectDraft, StatDraft } from '../domain/project-draft';
-import { getStatColor } from '../domain/stat';
+import {
+  toProjectDraft,
+  toStatDraft,
+  type ProjectDraft,
+  type StatDraft,
+} from '../domain/project-draft';
+import type { Stat } from '../domain/stat';
 import type { Week } from '../domain/week';
+import { loadFullWeekQuota } from './load-default-quotas';
 import { findTransitionStart } from './week-settings';
 
 export interface ProjectEditorData {
@@ -27,25 +33,34 @@ export function loadProjectEditor(
   const project = findProject(database, projectId);
   if (!project) return null;
 
-  const { name, weekStartDay, weekStartHour, weekendDays, currencyCode } = project;
   const currentWeek = getWeekAt(database, projectId, now);
-  const statDrafts = listStats(database, projectId).map((stat) => ({
-    statId: stat.id,
-    name: stat.name,
-    kind: stat.kind,
-    decimals: stat.decimals,
-    quotaKind: stat.quotaKind,
-    archived: stat.archived,
-    color: getStatColor(stat),
-    quotaCents: findQuotaCents(database, currentWeek.id, stat.id),
-  }));
+  const stats = listStats(database, projectId);
+  const loadStatDraft = (stat: Stat): StatDraft =>
+    toStatDraft(stat, findQuotaCents(database, currentWeek.id, stat.id));
 
   return {
-    draft: { name, weekStartDay, weekStartHour, weekendDays, currencyCode, stats: statDrafts },
+    draft: toProjectDraft(project, stats.map(loadStatDraft)),
     currentWeek,
-    statsWithEntries: statDrafts.filter(({ statId }) =>
-      hasStatEntries(database, projectId, statId),
-    ),
+    statsWithEntries: stats
+      .filter((stat) => hasStatEntries(database, projectId, stat.id))
+      .map(loadStatDraft),
     transitionStartsAt: findTransitionStart(database, currentWeek),
   };
+}
+
+/** Copies a project's settings, active stats and quotas into an unnamed new project. */
+export function loadDuplicateDraft(
+  database: Database,
+  projectId: number,
+  now: LocalDateTime,
+): ProjectDraft | null {
+  const project = findProject(database, projectId);
+  if (!project) return null;
+
+  const currentWeek = getWeekAt(database, projectId, now);
+  const stats = listActiveStats(database, projectId).map((stat) => ({
+    ...toStatDraft(stat, loadFullWeekQuota(database, currentWeek, stat)),
+    statId: null,
+  }));
+  return toProjectDraft({ ...project, name: '' }, stats);
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../database/database';
 import { listEntries } from '../database/entries';
 import { findStat } from '../database/stats';
-import { findWeek } from '../database/weeks';
+import { getWeekAt } from '../database/weeks';
 import type { Entry } from '../domain/entry';
 import { isInRange, type LocalDateTime } from '../domain/local-date-time';
 import type { SlotTotal } from '../domain/slot';
@@ -18,32 +18,30 @@ export interface SlotEntries {
   entries: Entry[];
 }
 
+/** One stat in the current week. */
 export interface StatDetail extends WeekContext {
   report: StatReport;
   /** The started slots and any later ones with entries, newest first. */
   days: SlotEntries[];
-  /** Null outside the current week. */
-  outlook: Outlook | null;
+  outlook: Outlook;
 }
 
 export function loadStatDetail(
   database: Database,
-  weekId: number,
   statId: number,
   now: LocalDateTime,
 ): StatDetail | null {
-  const week = findWeek(database, weekId);
   const stat = findStat(database, statId);
-  if (!week || stat?.projectId !== week.projectId) return null;
+  if (!stat) return null;
 
+  const week = getWeekAt(database, stat.projectId, now);
   const context = loadWeekContext(database, week, now);
   const report = loadStatReport(database, context, stat, now);
-  const weekEntries = listEntries(database, weekId, statId);
+  const weekEntries = listEntries(database, week.id, statId);
   const days = report.slotTotals
     .map((slot) => ({ slot, entries: weekEntries.filter((entry) => isInRange(entry.at, slot)) }))
     .filter(({ slot, entries }) => slot.startsAt <= now || entries.length > 0)
     .reverse();
 
-  const outlook = context.progress && loadOutlook(database, week, report, now);
-  return { ...context, report, days, outlook };
+  return { ...context, report, days, outlook: loadOutlook(database, week, report, now) };
 }

@@ -3,12 +3,14 @@ import { listEntries } from '../database/entries';
 import { findWeek } from '../database/weeks';
 import type { Entry } from '../domain/entry';
 import type { LocalDateTime } from '../domain/local-date-time';
+import { getDefaultEntryTime } from '../domain/slot';
 import type { StatResult, WeekSummary } from '../domain/week-summary';
 import { loadWeekReport, type WeekReport } from './load-week-report';
 import { loadWeekSummaries } from './load-week-summaries';
 
 export interface WeekDetail extends WeekReport {
   summary: WeekSummary;
+  defaultEntryAt: LocalDateTime;
   statEntries: { result: StatResult; entries: Entry[] }[];
 }
 
@@ -34,5 +36,10 @@ export function loadWeekDetail(
     result,
     entries: listEntries(database, weekId, result.stat.id),
   }));
-  return { ...loadWeekReport(database, summary.week, stats, now), summary, statEntries };
+  return {
+    ...loadWeekReport(database, summary.week, stats, now),
+    summary,
+    defaultEntryAt: getDefaultEntryTime(summary.week, now),
+    statEntries,
+  };
 }

@@ -6,13 +6,7 @@ import { listCumulativePoints, type ChartPoint } from '../domain/chart-series';
 import { getEndOfMinute, isInRange, type LocalDateTime } from '../domain/local-date-time';
 import { calculatePace, calculateWeekProgress, type Pace, type WeekProgress } from '../domain/pace';
 import type { Project } from '../domain/project';
-import {
-  getDefaultEntryTime,
-  listSlots,
-  sumSlotTotals,
-  type Slot,
-  type SlotTotal,
-} from '../domain/slot';
+import { listSlots, sumSlotTotals, type Slot, type SlotTotal } from '../domain/slot';
 import type { Stat, StatTotal } from '../domain/stat';
 import type { Week } from '../domain/week';
 
@@ -22,7 +16,6 @@ export interface WeekContext {
   slots: Slot[];
   /** Null unless `week` is the current week. */
   progress: WeekProgress | null;
-  defaultEntryAt: LocalDateTime;
 }
 
 export interface StatReport extends StatTotal {
@@ -55,7 +48,6 @@ export function loadWeekContext(database: Database, week: Week, now: LocalDateTi
     week,
     slots,
     progress: isInRange(now, week) ? calculateWeekProgress(slots, now) : null,
-    defaultEntryAt: getDefaultEntryTime(week, now),
   };
 }
 

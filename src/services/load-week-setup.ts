@@ -3,7 +3,12 @@ import { hasWeekEntries } from '../database/entry-totals';
 import { getProject, listProjects } from '../database/projects';
 import { findQuotaCents } from '../database/quotas';
 import { getStat } from '../database/stats';
-import { findPreviousWeek, getWeekAt, listAveragedWeeks } from '../database/weeks';
+import {
+  findPreviousWeek,
+  getWeekAt,
+  listAveragedWeeks,
+  listHistoryWeeks,
+} from '../database/weeks';
 import { suggestQuota } from '../domain/default-quota';
 import type { LocalDateTime } from '../domain/local-date-time';
 import type { Project } from '../domain/project';
@@ -11,7 +16,7 @@ import type { StatQuota } from '../domain/quota';
 import { getDefaultEntryTime } from '../domain/slot';
 import type { Stat } from '../domain/stat';
 import { calculateAverageTotal } from '../domain/trend';
-import { calculatePreviousWeekRange, type Week } from '../domain/week';
+import { calculatePreviousWeekRange, isFullWeek, type Week } from '../domain/week';
 import { findStatResult, type StatResult } from '../domain/week-summary';
 import { loadDefaultQuotas } from './load-default-quotas';
 import { loadWeekSummaries } from './load-week-summaries';
@@ -57,13 +62,14 @@ export function loadWeekSetup(database: Database, now: LocalDateTime): WeekSetup
   const statSetups = loadPrefilledQuotas(database, week).map(({ statId, quotaCents }) => {
     const stat = getStat(database, statId);
     const lastWeekResult = lastWeekSummary && findStatResult(lastWeekSummary, statId);
+    const fullWeekResult = isFullWeek(lastWeekSchedule) ? lastWeekResult : undefined;
     const averageCents = calculateAverageTotal(averagedSummaries, stat);
     return {
       stat,
       quotaCents,
       lastWeekResult,
       lastWeekSuggestionCents: suggestQuota(
-        lastWeekResult?.totalCents ?? null,
+        fullWeekResult?.totalCents ?? null,
         week,
         stat.decimals,
       ),
@@ -80,16 +86,25 @@ export function loadWeekSetup(database: Database, now: LocalDateTime): WeekSetup
   };
 }
 
-/**
- * Last week's quotas are read again, since the copies made when `week` was created can be stale.
- * A week that is already in use, and asks again after a wrong phone date, keeps its own.
- */
+/** A wrong phone date creates weeks early, so the quotas they copied then can be stale by now. */
 function loadPrefilledQuotas(database: Database, week: Week): StatQuota[] {
-  const defaultQuotas = loadDefaultQuotas(database, week);
-  if (findPreviousWeek(database, week) && !hasWeekEntries(database, week.id)) return defaultQuotas;
+  let sourceWeek: Week | undefined = week;
+  while (sourceWeek && hasUnconfirmedQuotas(database, sourceWeek)) {
+    sourceWeek = findPreviousWeek(database, sourceWeek);
+  }
+  if (sourceWeek !== week) return loadDefaultQuotas(database, week, sourceWeek);
 
-  return defaultQuotas.map(({ statId, quotaCents }) => ({
+  return loadDefaultQuotas(database, week).map(({ statId, quotaCents }) => ({
     statId,
     quotaCents: findQuotaCents(database, week.id, statId) ?? quotaCents,
   }));
+}
+
+/** The owner has confirmed the quotas of a week that was set up, has entries or starts history. */
+function hasUnconfirmedQuotas(database: Database, week: Week): boolean {
+  return (
+    !week.setupDone &&
+    !hasWeekEntries(database, week.id) &&
+    listHistoryWeeks(database, week, 1).length > 0
+  );
 }

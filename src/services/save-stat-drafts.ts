@@ -1,29 +1,34 @@
 import type { Database } from '../database/database';
-import { upsertQuotas } from '../database/quotas';
 import { deleteStat, insertStat, listStats, updateStat } from '../database/stats';
 import type { StatDraft } from '../domain/project-draft';
-import type { Week } from '../domain/week';
+import type { StatQuota } from '../domain/quota';
 
 /** Positions order only active stats; an archived stat needs any valid value. */
 const ARCHIVED_POSITION = 0;
 
 /**
- * Makes the project's stats equal to `drafts` and writes the active stats' quotas to `week`.
- * Runs in the caller's transaction. The check on `position` rejects a fifth active stat.
+ * Makes the project's stats equal to `drafts`, and returns the active stats' quotas for the caller
+ * to write in the same transaction. The check on `position` rejects a fifth active stat.
  */
-export function saveStatDrafts(database: Database, week: Week, drafts: StatDraft[]): void {
-  for (const stat of listStats(database, week.projectId)) {
+export function saveStatDrafts(
+  database: Database,
+  projectId: number,
+  drafts: StatDraft[],
+): StatQuota[] {
+  for (const stat of listStats(database, projectId)) {
     if (!drafts.some((draft) => draft.statId === stat.id)) deleteStat(database, stat.id);
   }
 
   for (const draft of drafts.filter(({ archived }) => archived)) {
-    saveStat(database, week.projectId, draft, ARCHIVED_POSITION);
+    saveStat(database, projectId, draft, ARCHIVED_POSITION);
   }
 
-  for (const [position, draft] of drafts.filter(({ archived }) => !archived).entries()) {
-    const statId = saveStat(database, week.projectId, draft, position);
-    upsertQuotas(database, week.id, [{ statId, quotaCents: draft.quotaCents }]);
-  }
+  return drafts
+    .filter(({ archived }) => !archived)
+    .map((draft, position) => ({
+      statId: saveStat(database, projectId, draft, position),
+      quotaCents: draft.quotaCents,
+    }));
 }
 
 function saveStat(

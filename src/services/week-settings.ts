@@ -3,6 +3,7 @@ import { hasWeekEntries } from '../database/entry-totals';
 import {
   deleteLaterWeeks,
   findPreviousWeek,
+  getWeekAt,
   listLaterWeeksWithEntries,
   updateWeekendDaysFrom,
   updateWeekRange,
@@ -15,7 +16,6 @@ import {
   type ProjectSettings,
 } from '../domain/project';
 import { calculateWeekRange, type Week } from '../domain/week';
-import { ensureWeekAt } from './ensure-week-at';
 
 /** Adjusts the stored weeks of `project` to its new `settings`, in the caller's transaction. */
 export function applyWeekSettings(
@@ -24,7 +24,7 @@ export function applyWeekSettings(
   settings: ProjectSettings,
   now: LocalDateTime,
 ): void {
-  const currentWeek = ensureWeekAt(database, project, now);
+  const currentWeek = getWeekAt(database, project.id, now);
 
   // An unchanged weekend must not overwrite the days off that were set for this week only.
   if (!isSameWeekend(project.weekendDays, settings.weekendDays)) {

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { getWeekAt } from '../../src/database/weeks';
 import { loadStatDetail } from '../../src/services/load-stat-detail';
 import { createTestDatabase, seedEntry, seedProject } from '../builders';
 import { listChartLabels, listChartLines } from '../chart-queries';
@@ -34,7 +33,7 @@ it('2. Stat limit: blocks a fifth stat', async () => {
 });
 
 it('3. Week start: puts Monday 14:00 in the week before Monday 15:00', async () => {
-  const { projectId, statId } = seedProject(database, { weekStartHour: 15, createdAt: TUESDAY });
+  const { statId } = seedProject(database, { weekStartHour: 15, createdAt: TUESDAY });
   await renderDashboard(database, TUESDAY);
 
   await pressButton('Add to Sales');
@@ -43,9 +42,9 @@ it('3. Week start: puts Monday 14:00 in the week before Monday 15:00', async () 
   await fillField('Time', '14:00:00');
   await pressButton('Save');
 
-  const previousWeek = getWeekAt(database, projectId, '2026-12-28T15:00:00');
+  const previousWeek = loadStatDetail(database, statId, '2026-12-28T15:00:00');
   expect(screen.getByRole('button', { name: 'Sales: 0' })).toBeVisible();
-  expect(loadStatDetail(database, previousWeek.id, statId, TUESDAY).report.totalCents).toBe(7_00);
+  expect(previousWeek.report.totalCents).toBe(7_00);
 });
 
 it('4. Pace message: needs 2 more on the second working day', async () => {

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createTestDatabase, seedEntry, seedProject } from '../builders';
-import { fillField, pressButton, renderApp, renderDashboard } from '../render-app';
+import {
+  fillField,
+  pressButton,
+  renderApp,
+  renderDashboard,
+  waitMilliseconds,
+} from '../render-app';
 
 const SUNDAY_NIGHT = '2027-01-10T23:59:00';
 const NEXT_MONDAY = '2027-01-11T00:00:00';
@@ -85,9 +91,17 @@ describe('7. New-week setup with two projects due', () => {
     expect(screen.getByLabelText('Tabs quota')).toHaveDisplayValue('50');
   });
 
+  it('does not answer the second project on a double tap', async () => {
+    await pressButton('Start week');
+    await pressButton('Start week');
+
+    expect(screen.getByText('Project 2 of 2')).toBeVisible();
+  });
+
   it('saves the quotas of both', async () => {
     await fillField('Sales quota', '11');
     await pressButton('Start week');
+    await waitMilliseconds(1000);
     await fillField('Tabs quota', '55');
     await pressButton('Start week');
 

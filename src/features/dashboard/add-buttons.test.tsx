@@ -55,9 +55,9 @@ describe('one tap on +1', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
-  it('offers Undo only until a form opens', async () => {
-    await pressButton('Add to Calls');
+  it('does not hide the footer of the next screen', async () => {
+    await pressButton('Calls: 1');
 
-    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Add to Calls' })).toBeVisible();
   });
 });

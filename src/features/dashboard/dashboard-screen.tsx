@@ -1,6 +1,6 @@
-import { router, Stack } from 'expo-router';
+import { router, Stack, useIsFocused } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { memo, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { WeekChart } from '../../components/charts/week-chart';
 import { EmptyState } from '../../components/empty-state';
@@ -8,6 +8,7 @@ import { HeaderButton } from '../../components/header-button';
 import { Screen } from '../../components/screen';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useIdParameter } from '../../hooks/use-id-parameter';
+import { useSetUndoAction } from '../../hooks/use-undo';
 import { loadDashboard, type Dashboard } from '../../services/load-dashboard';
 import { DashboardLinks } from './dashboard-links';
 import { StatCard } from './stat-card';
@@ -18,6 +19,14 @@ export function DashboardScreen(): ReactNode {
   const dashboard = useDatabaseQuery(['dashboard', projectId], (database, now) =>
     loadDashboard(database, projectId, now),
   );
+
+  // The snackbar of +1 must not hide the footer of the next screen.
+  const setUndoAction = useSetUndoAction();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) setUndoAction((action) => (action?.shouldReplaceFooter ? null : action));
+  }, [isFocused, setUndoAction]);
+
   return dashboard && <DashboardView dashboard={dashboard} />;
 }
 

@@ -35,7 +35,7 @@ export function StatCard({ dashboard, report }: StatCardProps): ReactNode {
   const totalWidth = formatAmount(totalCents, amountStyle).length * TOTAL_CHARACTER_WIDTH;
 
   function openStat(): void {
-    router.navigate(`/weeks/${dashboard.week.id}/stats/${stat.id}`);
+    router.navigate(`/stats/${stat.id}`);
   }
 
   // The whole card is tappable, but as one accessibility element it would hide its buttons.

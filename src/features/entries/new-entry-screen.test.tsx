@@ -58,6 +58,15 @@ it('previews the week total', async () => {
   expect(screen.getByText('Week total becomes 15')).toBeVisible();
 });
 
+it('offers Undo only until another form opens', async () => {
+  await fillField('Amount', '5');
+  await pressButton('Save');
+
+  await pressButton('Enter day totals');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 it('creates one entry on a double tap on Save', async () => {
   await fillField('Amount', '5');
 

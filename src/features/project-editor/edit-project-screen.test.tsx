@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createTestDatabase, seedEntry, seedProject } from '../../../test/builders';
-import { fillField, pressButton, pressControl, renderDashboard } from '../../../test/render-app';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  pressRepeatedly,
+  renderDashboard,
+} from '../../../test/render-app';
 import { findEntry } from '../../database/entries';
 import { listStats } from '../../database/stats';
 
@@ -88,6 +94,40 @@ it('keeps a stat whose removal is cancelled', async () => {
   await app.answerDialog('Cancel');
 
   expect(screen.getByLabelText('Stat 1 name')).toHaveDisplayValue('Sales');
+});
+
+it('removes one stat on a double tap', async () => {
+  await pressRepeatedly('Remove Sales', 2);
+  await app.answerDialog('Archive');
+
+  expect(app.dialogs.getOpenDialog()).toBeUndefined();
+});
+
+it('archives a renamed stat under its new name', async () => {
+  await fillField('Stat 1 name', 'Old sales');
+  await pressButton('Remove Old sales');
+  await app.answerDialog('Archive');
+
+  expect(screen.getByRole('button', { name: 'Restore Old sales' })).toBeVisible();
+});
+
+it('previews a pending transition week when reopened', async () => {
+  await pressButton('Starts on: Monday');
+  await pressControl('radio', 'Thursday');
+  await pressButton('Save');
+
+  await pressButton('Edit');
+
+  expect(screen.getByText(/changeover week runs Jan 11 – Jan 13/)).toBeVisible();
+});
+
+it('saves a quota to the new week if a boundary passes while the editor is open', async () => {
+  await app.resumeAt('2027-01-11T09:00:00');
+  await fillField('Stat 1 quota', '200');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Sales: 0 of 200' })).toBeVisible();
 });
 
 describe('an archived stat', () => {

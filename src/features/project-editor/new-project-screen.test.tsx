@@ -6,10 +6,13 @@ import { loadProjectSummaries } from '../../services/load-project-summaries';
 const TUESDAY = '2027-01-05T10:00:00';
 
 let database;
+let app;
 
 beforeEach(async () => {
   database = await createTestDatabase();
-  await renderApp(database, TUESDAY, { getLocale: () => ({ ...EN_US, currencyCode: 'CAD' }) });
+  app = await renderApp(database, TUESDAY, {
+    getLocale: () => ({ ...EN_US, currencyCode: 'CAD' }),
+  });
   await pressButton('New project');
   await fillField('Project name', 'Cafe');
   await fillField('Stat 1 name', 'Sales');
@@ -97,4 +100,12 @@ it('requires one working day', async () => {
   }
 
   expect(screen.getByRole('alert')).toHaveTextContent('Keep at least one working day');
+});
+
+it('opens the dashboard if the week ends between the last minute tick and Save', async () => {
+  app.clock.setNow('2027-01-11T00:00:00');
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: 'Sales: 0' })).toBeVisible();
 });

@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import {
-  createProjectDraft,
-  duplicateProjectDraft,
-  type ProjectDraft,
-} from '../../domain/project-draft';
+import { createProjectDraft, type ProjectDraft } from '../../domain/project-draft';
+import { useCurrentTime } from '../../hooks/use-current-time';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useIdParameter } from '../../hooks/use-id-parameter';
 import { useLocale } from '../../hooks/use-locale';
+import { loadDuplicateDraft } from '../../services/load-project-editor';
 import { createProject } from '../../services/write-projects';
 import { ProjectForm } from './project-form';
-import { useProjectEditorData } from './use-project-editor-data';
 
 export function NewProjectScreen(): ReactNode {
   const { currencyCode } = useLocale();
@@ -17,12 +16,19 @@ export function NewProjectScreen(): ReactNode {
 }
 
 export function DuplicateProjectScreen(): ReactNode {
-  const source = useProjectEditorData();
-  return source && <NewProjectForm draft={duplicateProjectDraft(source.draft)} />;
+  const projectId = useIdParameter('projectId');
+  const draft = useDatabaseQuery(['duplicate-draft', projectId], (database, now) =>
+    loadDuplicateDraft(database, projectId, now),
+  );
+  return draft && <NewProjectForm draft={draft} />;
 }
 
 function NewProjectForm({ draft }: { draft: ProjectDraft }): ReactNode {
-  const creation = useDatabaseMutation(createProject);
+  // The first week must contain the time that queries read with, which can trail the clock.
+  const now = useCurrentTime();
+  const creation = useDatabaseMutation((database, newDraft: ProjectDraft, { utc }) =>
+    createProject(database, newDraft, { local: now, utc }),
+  );
   return (
     <ProjectForm
       title="New project"

@@ -49,7 +49,7 @@ export function ProjectForm<Result>(props: ProjectFormProps<Result>): ReactNode 
       <SectionTitle>Business week</SectionTitle>
       <WeekSettingsCard
         form={form}
-        initialWeekStart={data.draft}
+
         transitionStartsAt={data.transitionStartsAt}
       />
       <SectionTitle>Money</SectionTitle>

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { statNameSchema } from '../../domain/field-schemas';
 import { createStatDraft, type StatDraft } from '../../domain/project-draft';
 import { MAX_ACTIVE_STAT_COUNT, pickStatColor } from '../../domain/stat';
 import { useDependencies } from '../../hooks/use-dependencies';
@@ -21,12 +22,16 @@ interface StatList {
 }
 
 /** Edits the form's lists of stats. Nothing is written until the form is saved. */
-export function useStatList({ control }: ProjectFormApi, statsWithEntries: StatDraft[]): StatList {
+export function useStatList(
+  { control, getValues }: ProjectFormApi,
+  statsWithEntries: StatDraft[],
+): StatList {
   const { dialogs } = useDependencies();
   const { languageTag } = useLocale();
   const active = useFieldArray({ control, name: 'activeStats' });
   const archived = useFieldArray({ control, name: 'archivedStats' });
   const [isBlocked, setIsBlocked] = useState(false);
+  const isDialogOpenRef = useRef(false);
 
   /** Returns false if the limit blocks the stat. */
   function activateStat(stat: StatDraft): boolean {
@@ -43,18 +48,25 @@ export function useStatList({ control }: ProjectFormApi, statsWithEntries: StatD
   }
 
   async function removeStat(index: number): Promise<void> {
+    // The answer to a second dialog would remove whichever stat has moved to `index` by then.
+    if (isDialogOpenRef.current) return;
+
     const storedStat = statsWithEntries.find(
       ({ statId }) => statId === active.fields[index]?.statId,
     );
     if (storedStat) {
+      const name =
+        statNameSchema.safeParse(getValues(`activeStats.${index}.name`)).data ?? storedStat.name;
+      isDialogOpenRef.current = true;
       const action = await dialogs.showDialog({
-        title: `Remove ${storedStat.name}?`,
+        title: `Remove ${name}?`,
         message: 'Archive it to keep its history, or delete it along with its entries.',
         cancelLabel: 'Cancel',
         actions: [DELETE_ACTION, ARCHIVE_ACTION],
       });
+      isDialogOpenRef.current = false;
       if (!action) return;
-      if (action === ARCHIVE_ACTION) archived.append({ ...storedStat, archived: true });
+      if (action === ARCHIVE_ACTION) archived.append({ ...storedStat, name, archived: true });
     }
     active.remove(index);
     setIsBlocked(false);

@@ -7,8 +7,7 @@ import { DaysOffField } from '../../components/days-off-field';
 import { SelectRow } from '../../components/select-row';
 import { listWeekdayOptions, WEEKDAY_COLUMN_COUNT } from '../../components/weekday-options';
 import type { LocalDateTime, TimeRange } from '../../domain/local-date-time';
-import { isSameWeekStart, type WeekStart } from '../../domain/project';
-import { calculateNextWeekRange } from '../../domain/week';
+import { findTransitionRange } from '../../domain/week';
 import { formatDay, formatHour, formatTime, formatWeekRange } from '../../formatting/format-date';
 import { useCurrentTime } from '../../hooks/use-current-time';
 import { useLocale } from '../../hooks/use-locale';
@@ -19,18 +18,18 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 interface WeekSettingsCardProps {
   form: ProjectFormApi;
-  initialWeekStart: WeekStart;
   transitionStartsAt: LocalDateTime | null;
 }
 
-export function WeekSettingsCard(props: WeekSettingsCardProps): ReactNode {
-  const { form, initialWeekStart, transitionStartsAt } = props;
+export function WeekSettingsCard({ form, transitionStartsAt }: WeekSettingsCardProps): ReactNode {
   const { control } = form;
   const locale = useLocale();
   const { field: day } = useController({ control, name: 'weekStartDay' });
   const { field: hour } = useController({ control, name: 'weekStartHour' });
 
   const weekStart = { weekStartDay: day.value, weekStartHour: hour.value };
+  const transitionRange =
+    transitionStartsAt === null ? null : findTransitionRange(weekStart, transitionStartsAt);
   const weekdayChips = {
     options: listWeekdayOptions(MONDAY_TO_SUNDAY, locale),
     columnCount: WEEKDAY_COLUMN_COUNT,
@@ -51,9 +50,7 @@ export function WeekSettingsCard(props: WeekSettingsCardProps): ReactNode {
           Each day runs from {formatHour(hour.value, locale)} to the same time on the next date.
         </Caption>
       )}
-      {transitionStartsAt !== null && !isSameWeekStart(initialWeekStart, weekStart) && (
-        <TransitionPreview range={calculateNextWeekRange(weekStart, transitionStartsAt)} />
-      )}
+      {transitionRange && <TransitionPreview range={transitionRange} />}
       <DaysOffField
         form={form}
         name="weekendDays"

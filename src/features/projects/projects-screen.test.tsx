@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createTestDatabase, seedEntry, seedProject } from '../../../test/builders';
+import { changeProject, createTestDatabase, seedEntry, seedProject } from '../../../test/builders';
 import {
   fillField,
   goBack,
@@ -12,15 +12,16 @@ import { loadProjectSummaries } from '../../services/load-project-summaries';
 const TUESDAY = '2027-01-05T10:00:00';
 
 let database;
+let seeded;
 
 beforeEach(async () => {
   database = await createTestDatabase();
-  const { statId } = seedProject(database, {
+  seeded = seedProject(database, {
     weekStartHour: 4,
     currencyCode: 'EUR',
     stats: [{ quotaCents: 10_00 }, { name: 'Old', archived: true }],
   });
-  seedEntry(database, statId, 4_00, TUESDAY);
+  seedEntry(database, seeded.statId, 4_00, TUESDAY);
 });
 
 it("shows a progress chip with this week's total and quota", async () => {
@@ -67,4 +68,15 @@ it("duplicates a project's setup without its entries", async () => {
       statTotals: [{ stat: { name: 'Sales' }, totalCents: 0, quotaCents: 10_00 }],
     },
   ]);
+});
+
+it("gives a duplicate made in a short week the full week's quota", async () => {
+  changeProject(database, seeded.projectId, TUESDAY, () => ({ weekStartDay: 4 }));
+  await renderApp(database, '2027-01-12T10:00:00');
+  await pressButton('Start week');
+
+  await pressButton('Organize');
+  await pressButton('Duplicate Cafe');
+
+  expect(screen.getByLabelText('Stat 1 quota')).toHaveDisplayValue('10');
 });

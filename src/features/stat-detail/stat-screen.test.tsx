@@ -12,8 +12,9 @@ beforeEach(async () => {
 });
 
 async function openStat(now) {
-  await renderDashboard(database, now);
+  const app = await renderDashboard(database, now);
   await pressButton(/^Sales:/);
+  return app;
 }
 
 describe('with 10 and 15 of 100 logged on Monday', () => {
@@ -35,6 +36,23 @@ describe('with 10 and 15 of 100 logged on Monday', () => {
     await openStat(WEDNESDAY);
 
     expect(screen.getByText('Tue 01:00')).toBeVisible();
+  });
+
+  it('lists an entry that is dated later this week', async () => {
+    seedEntry(database, statId, 5_00, '2027-01-08T12:00:00');
+
+    await openStat(WEDNESDAY);
+
+    expect(screen.getByText('Fri 12:00')).toBeVisible();
+  });
+
+  it('follows the current week over a boundary', async () => {
+    const app = await openStat(WEDNESDAY);
+
+    await app.resumeAt('2027-01-11T09:00:00');
+    await pressButton('Start week');
+
+    expect(screen.getByText('Jan 11, 04:00 – Jan 18, 04:00')).toBeVisible();
   });
 
   it('offers to add to a forgotten day', async () => {

@@ -12,11 +12,10 @@ import { DayHeading } from './day-heading';
 import { StatSummary } from './stat-summary';
 
 export function StatScreen(): ReactNode {
-  const weekId = useIdParameter('weekId');
   const statId = useIdParameter('statId');
   const locale = useLocale();
-  const detail = useDatabaseQuery(['stat-detail', weekId, statId], (database, now) =>
-    loadStatDetail(database, weekId, statId, now),
+  const detail = useDatabaseQuery(['stat-detail', statId], (database, now) =>
+    loadStatDetail(database, statId, now),
   );
   if (!detail) return null;
 
@@ -39,7 +38,7 @@ export function StatScreen(): ReactNode {
           <Button
             label="+ Add"
             spokenLabel={`Add to ${stat.name}`}
-            onPress={() => openNewEntry(statId, detail.defaultEntryAt)}
+            onPress={() => openNewEntry(statId)}
           />
         }
       />

@@ -30,13 +30,7 @@ export function StatSummary({ detail, amountStyle }: StatSummaryProps): ReactNod
         <ProgressBar statTotal={report} progress={progress} />
         <PaceText report={report} amountStyle={amountStyle} />
       </Card>
-      {outlook && (
-        <OutlookCard
-          outlook={outlook}
-          quotaKind={report.stat.quotaKind}
-          amountStyle={amountStyle}
-        />
-      )}
+      <OutlookCard outlook={outlook} quotaKind={report.stat.quotaKind} amountStyle={amountStyle} />
     </>
   );
 }

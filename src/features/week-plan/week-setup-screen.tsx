@@ -16,6 +16,7 @@ import { useLocale } from '../../hooks/use-locale';
 import { loadWeekSetup, type WeekSetup } from '../../services/load-week-setup';
 import { saveWeekPlan } from '../../services/write-weeks';
 import { DaysOffCard } from './days-off-card';
+import { DoubleTapGuard } from './double-tap-guard';
 import { StatSetupCard } from './stat-setup-card';
 import { useWeekPlanForm } from './use-week-plan-form';
 
@@ -28,7 +29,11 @@ export function WeekSetupScreen(): ReactNode {
   const stepCount = Math.max(initialDueCount, setup.dueProjectCount);
   const stepNumber = stepCount - setup.dueProjectCount + 1;
   const stepText = stepCount > 1 ? `Project ${stepNumber} of ${stepCount}` : null;
-  return <WeekSetupForm key={setup.week.id} stepText={stepText} setup={setup} />;
+  return (
+    <DoubleTapGuard key={setup.week.id} isEnabled={stepNumber > 1}>
+      <WeekSetupForm stepText={stepText} setup={setup} />
+    </DoubleTapGuard>
+  );
 }
 
 interface WeekSetupFormProps {

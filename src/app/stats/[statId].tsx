@@ -1,0 +1,1 @@
+export { StatScreen as default } from '../../features/stat-detail/stat-screen';

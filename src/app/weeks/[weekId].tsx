@@ -1,0 +1,1 @@
+export { WeekDetailScreen as default } from '../../features/history/week-detail-screen';

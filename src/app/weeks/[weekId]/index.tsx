@@ -1,1 +1,0 @@
-export { WeekDetailScreen as default } from '../../../features/history/week-detail-screen';

@@ -1,1 +1,0 @@
-export { StatScreen as default } from '../../../../features/stat-detail/stat-screen';
