@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { readEntryPages, readTablesWithoutEntries } from '../src/database/backup-tables';
 import type { Database } from '../src/database/database';
 import { SCHEMA_VERSION } from '../src/database/initialize-database';
 import { parseBackup } from '../src/domain/backup/parse-backup';
@@ -13,6 +14,10 @@ export function parseText(text: string, now = '2027-01-05T10:00:00') {
 
 export function importText(database: Database, text: string, now = '2027-01-05T10:00:00') {
   importBackup(database, parseText(text, now), 'export', now);
+}
+
+export function readBackupTables(database: Database) {
+  return { ...readTablesWithoutEntries(database), entries: [...readEntryPages(database)].flat() };
 }
 
 /** Returns `text` after `editFile` has changed its parsed form in place. */

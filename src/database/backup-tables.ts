@@ -5,7 +5,9 @@ import { listProjects } from './projects';
 import { listStats } from './stats';
 import { listWeeks } from './weeks';
 
-export function readBackupTables(database: Database): BackupTables {
+const PAGE_ENTRY_COUNT = 5_000;
+
+export function readTablesWithoutEntries(database: Database): Omit<BackupTables, 'entries'> {
   const projects = listProjects(database);
   return {
     projects,
@@ -15,12 +17,21 @@ export function readBackupTables(database: Database): BackupTables {
       'SELECT week_id AS weekId, stat_id AS statId, target FROM quotas ORDER BY week_id, stat_id',
       [],
     ),
-    entries: database.getAll<BackupEntry>(
-      `SELECT id, stat_id AS statId, week_id AS weekId, amount, at, note, created_at AS createdAt
-       FROM entries ORDER BY id`,
-      [],
-    ),
   };
+}
+
+/** Yields all entries in the order of their ids. No page is empty. */
+export function* readEntryPages(database: Database): Generator<BackupEntry[]> {
+  let lastId: number | undefined = -1;
+  while (lastId !== undefined) {
+    const entries: BackupEntry[] = database.getAll(
+      `SELECT id, stat_id AS statId, week_id AS weekId, amount, at, note, created_at AS createdAt
+       FROM entries WHERE id > ? ORDER BY id LIMIT ${PAGE_ENTRY_COUNT}`,
+      [lastId],
+    );
+    if (entries.length > 0) yield entries;
+    lastId = entries.at(-1)?.id;
+  }
 }
 
 export function summarizeTables(database: Database): DataSummary {

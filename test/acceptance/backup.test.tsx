@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { readBackupTables } from '../../src/database/backup-tables';
 import { updateLastAutoBackupAt } from '../../src/database/meta';
-import { buildStoredBackups } from '../backup-builders';
+import { buildStoredBackups, readBackupTables } from '../backup-builders';
 import { buildTimestamp, createTestDatabase, seedEntry, seedProject } from '../builders';
 import { createFakeBackupStore } from '../fakes/fake-backup-store';
 import { goBack, pressButton, renderApp } from '../render-app';

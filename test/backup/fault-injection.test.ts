@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { createSqlJsDatabase, openSqlJsConnection } from '../../dev/sql-js-database';
-import { readBackupTables } from '../../src/database/backup-tables';
 import { initializeDatabase } from '../../src/database/initialize-database';
 import { MIGRATIONS } from '../../src/database/migrations';
 import { importBackup } from '../../src/services/backup/import-backup';
@@ -17,6 +16,7 @@ import {
   editExport,
   importText,
   parseText,
+  readBackupTables,
   VERSION_1_EXPORT,
 } from '../backup-builders';
 import { buildTimestamp, createTestDatabase, seedEntry, seedProject } from '../builders';

@@ -1,10 +1,9 @@
 // The fixtures are files as released versions wrote them. Never regenerate one.
 import { readFileSync } from 'node:fs';
 import { createSqlJsDatabase, openSqlJsConnection } from '../../dev/sql-js-database';
-import { readBackupTables } from '../../src/database/backup-tables';
 import { connectDatabase } from '../../src/services/connect-database';
 import { loadDashboard } from '../../src/services/load-dashboard';
-import { importText, VERSION_1_EXPORT } from '../backup-builders';
+import { importText, readBackupTables, VERSION_1_EXPORT } from '../backup-builders';
 import { createTestDatabase } from '../builders';
 
 async function openVersion1Database() {

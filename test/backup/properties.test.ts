@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
-import { readBackupTables } from '../../src/database/backup-tables';
 import { RefusalError } from '../../src/domain/refusal-error';
 import { serializeBackup } from '../../src/services/backup/serialize-backup';
 import { createMissingWeeks } from '../../src/services/create-missing-weeks';
 import { loadDashboard } from '../../src/services/load-dashboard';
-import { editExport, importText, VERSION_1_EXPORT } from '../backup-builders';
+import { editExport, importText, readBackupTables, VERSION_1_EXPORT } from '../backup-builders';
 import { buildTimestamp, createTestDatabase, seedEntry, seedProject } from '../builders';
 import {
   applyOperation,

@@ -1,11 +1,16 @@
-import { editExport, importText, parseText, VERSION_1_EXPORT } from '../../../test/backup-builders';
+import {
+  editExport,
+  importText,
+  parseText,
+  readBackupTables,
+  VERSION_1_EXPORT,
+} from '../../../test/backup-builders';
 import {
   buildTimestamp,
   changeProject,
   createTestDatabase,
   seedProject,
 } from '../../../test/builders';
-import { readBackupTables } from '../../database/backup-tables';
 import { getMeta } from '../../database/meta';
 import { listProjects } from '../../database/projects';
 import { findQuotaCents } from '../../database/quotas';
