@@ -63,12 +63,12 @@ export function insertEntries(database: Database, entries: Omit<Entry, 'id'>[]):
   );
 }
 
-/** Returns the entries of a project, oldest first. */
-export function listEntryExportRows(database: Database, projectId: number): EntryExportRow[] {
+/** Returns the entries of one project's `weekIds`, oldest first. */
+export function listEntryExportRows(database: Database, weekIds: number[]): EntryExportRow[] {
   return database.getAll<EntryExportRow>(
     `SELECT at, starts_at AS weekStartsAt, stat_id AS statId, amount, note
      FROM weeks JOIN entries ON week_id = weeks.id
-     WHERE project_id = ? ORDER BY starts_at, at, entries.id`,
-    [projectId],
+     WHERE weeks.id IN (SELECT value FROM json_each(?)) ORDER BY at, entries.id`,
+    [JSON.stringify(weekIds)],
   );
 }

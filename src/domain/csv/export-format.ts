@@ -29,10 +29,17 @@ export function formatAmountCell(cents: number | null, decimalMark: DecimalMark)
   return cents === null ? '' : formatDecimal(cents).replace('.', decimalMark);
 }
 
-/** Spreadsheets expect semicolons where the comma is the decimal mark. */
 export function formatCsv(rows: string[][], decimalMark: DecimalMark): string {
+  return BYTE_ORDER_MARK + formatCsvLines(rows, decimalMark);
+}
+
+/** Returns lines that can be appended to the result of `formatCsv`. */
+export function formatCsvLines(rows: string[][], decimalMark: DecimalMark): string {
+  if (rows.length === 0) return '';
+  // Spreadsheets expect semicolons where the comma is the decimal mark.
   const delimiter = decimalMark === ',' ? ';' : ',';
-  return `${BYTE_ORDER_MARK}${unparse(rows, { delimiter })}\r\n`;
+  // `join` copies the text into one string, where `+` can keep the fragment of every cell in memory.
+  return [unparse(rows, { delimiter }), '\r\n'].join('');
 }
 
 /** Returns "harbour-cafe-entries-20270105-1000", which every file system accepts. */

@@ -80,6 +80,21 @@ describe('a project whose days start at 04:00', () => {
   });
 });
 
+it('exports the entries of a long history once each, oldest first', () => {
+  const { projectId, statId } = seedProject(database);
+  // The middle two dates lie in the 10th and the 11th week, on either side of a page boundary.
+  for (const date of ['2027-01-04', '2026-03-16', '2026-03-09', '2026-01-05']) {
+    seedEntry(database, statId, 1_00, `${date}T10:00:00`);
+  }
+
+  expect(exportLines(projectId, 'entries').slice(1)).toEqual([
+    '2026-01-05,10:00:00,2026-01-05,Sales,1.00,',
+    '2026-03-09,10:00:00,2026-03-09,Sales,1.00,',
+    '2026-03-16,10:00:00,2026-03-16,Sales,1.00,',
+    '2027-01-04,10:00:00,2027-01-04,Sales,1.00,',
+  ]);
+});
+
 it('exports a project without entries as a BOM and a header', () => {
   const { projectId } = seedProject(database);
 

@@ -9,6 +9,7 @@ import {
   COLUMN_NAMES,
   formatAmountCell,
   formatCsv,
+  formatCsvLines,
   getWeeklyColumnNames,
   listStatLabels,
   type CsvLayout,
@@ -19,6 +20,8 @@ import { getDatePart, getTimePart, type LocalDateTime } from '../../domain/local
 import type { Stat } from '../../domain/stat';
 import type { Week } from '../../domain/week';
 import { indexAmounts } from '../../domain/week-summary';
+
+const PAGE_WEEK_COUNT = 10;
 
 interface ExportRequest {
   projectId: number;
@@ -38,7 +41,7 @@ export function exportCsv(database: Database, request: ExportRequest, now: Local
   const stats = listStats(database, projectId).filter(
     (stat) => !stat.archived || hasStatEntries(database, projectId, stat.id),
   );
-  if (layout === 'entries') return formatCsv(loadEntryRows(database, request, stats), decimalMark);
+  if (layout === 'entries') return exportEntries(database, request, stats);
 
   const currentWeek = getWeekAt(database, projectId, now);
   const [lastWeek = currentWeek] = listLaterWeeksWithEntries(database, currentWeek);
@@ -47,19 +50,31 @@ export function exportCsv(database: Database, request: ExportRequest, now: Local
   return formatCsv(formatTotalsRows(loadSheet(database, weeks, stats), decimalMark), decimalMark);
 }
 
-function loadEntryRows(database: Database, request: ExportRequest, stats: Stat[]): string[][] {
+/** Holds the rows of only a few weeks at a time. */
+function exportEntries(
+  database: Database,
+  { projectId, decimalMark }: ExportRequest,
+  stats: Stat[],
+): string {
   const labels = listStatLabels(stats).map(escapeFormula);
   const labelsByStatId = new Map(stats.map((stat, index) => [stat.id, labels[index]]));
-  const rows = listEntryExportRows(database, request.projectId).map((entry) => [
-    getDatePart(entry.at),
-    getTimePart(entry.at),
-    getDatePart(entry.weekStartsAt),
-    labelsByStatId.get(entry.statId) ?? '',
-    entry.amount.replace('.', request.decimalMark),
-    escapeFormula(entry.note),
-  ]);
   const { date, stat, amount } = COLUMN_NAMES;
-  return [[date, 'Time', 'Week start', stat, amount, 'Note'], ...rows];
+  let text = formatCsv([[date, 'Time', 'Week start', stat, amount, 'Note']], decimalMark);
+
+  const weekIds = listWeeks(database, projectId).map((week) => week.id);
+  for (let offset = 0; offset < weekIds.length; offset += PAGE_WEEK_COUNT) {
+    const entries = listEntryExportRows(database, weekIds.slice(offset, offset + PAGE_WEEK_COUNT));
+    const rows = entries.map((entry) => [
+      getDatePart(entry.at),
+      getTimePart(entry.at),
+      getDatePart(entry.weekStartsAt),
+      labelsByStatId.get(entry.statId) ?? '',
+      entry.amount.replace('.', decimalMark),
+      escapeFormula(entry.note),
+    ]);
+    text += formatCsvLines(rows, decimalMark);
+  }
+  return text;
 }
 
 function loadDailyTotals(database: Database, weeks: Week[], stats: Stat[]): TotalsSheet {
