@@ -10,7 +10,8 @@ const DECIMAL_PATTERN = /^(-?\d+)(?:\.(\d{1,2}))?$/;
 export function parseDecimal(text: string): number | null {
   const match = DECIMAL_PATTERN.exec(text);
   if (!match) return null;
-  const [, integerPart = '', fractionPart = ''] = match;
+  const integerPart = match[1] ?? '';
+  const fractionPart = match[2] ?? '';
   return normalizeZero(Number(integerPart + fractionPart.padEnd(2, '0')));
 }
 

@@ -39,9 +39,12 @@ const SIGNS_BY_NOTATION = new Map([
 
 /** Reads "$1,149.00", "($33.62)" or "1 234,50 €". Returns null for anything but one amount. */
 export function parseAmountCell(cell: string, decimalMark: DecimalMark): CellAmount | null {
-  // The most common spellings, "12.50" and "$12.50", need none of the slower steps below.
-  const plainCents = decimalMark === '.' ? parseDecimal(cell.replace(/^[$£€]/, '')) : null;
-  if (plainCents !== null) return { cents: plainCents, isRounded: false };
+  // The most common spellings, such as "12,50" and "$12.50", need none of the slower steps below.
+  const plainCents = parseDecimal(cell.replace(/^[$£€]/, '').replace(',', '.'));
+  if (plainCents !== null) {
+    const otherMark = decimalMark === '.' ? ',' : '.';
+    return cell.includes(otherMark) ? null : { cents: plainCents, isRounded: false };
+  }
 
   const text = cell.replace(WIDE_FORM_PATTERN, (character) => character.normalize('NFKC'));
   const parts = PARTS_PATTERN.exec(text);
