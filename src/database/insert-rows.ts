@@ -16,7 +16,7 @@ export function insertRows(
   rows: RowValue[][],
 ): void {
   const values = columns.map((_, index) => `value ->> ${index}`);
-  const sql = `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?)`;
+  const sql = `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM jsonb_each(?)`;
   for (let offset = 0; offset < rows.length; offset += CHUNK_ROW_COUNT) {
     database.run(sql, [JSON.stringify(rows.slice(offset, offset + CHUNK_ROW_COUNT))]);
   }
