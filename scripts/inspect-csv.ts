@@ -20,6 +20,7 @@ const USAGE = `Usage: npm run -s inspect:csv -- FILE --date-column NAME [--time-
 
 /** Without a project, days start at midnight and there is no current week. */
 const CALENDAR: SlotCalendar = {
+  isWeekStart: () => false,
   getStartSeconds: () => 0,
   endDay: toEpochDay(SUPPORTED_RANGE.endsAt),
 };

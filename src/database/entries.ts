@@ -1,5 +1,5 @@
 import { formatDecimal } from '../domain/amount';
-import type { Entry } from '../domain/entry';
+import { WEEK_TOTAL_NOTE, type Entry } from '../domain/entry';
 import type { Database, SqlValue } from './database';
 
 /** Returns one stat's entries in one week, newest first. */
@@ -12,6 +12,11 @@ export function listEntries(database: Database, weekId: number, statId: number):
 
 export function findEntry(database: Database, entryId: number): Entry | undefined {
   return selectEntries(database, 'WHERE id = ?', [entryId])[0];
+}
+
+export function hasWeekTotalEntry(database: Database, weekId: number, statId: number): boolean {
+  const clauses = 'WHERE week_id = ? AND stat_id = ? AND note = ? LIMIT 1';
+  return selectEntries(database, clauses, [weekId, statId, WEEK_TOTAL_NOTE]).length > 0;
 }
 
 export function insertEntry(database: Database, entry: Omit<Entry, 'id'>): Entry {

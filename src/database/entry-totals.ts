@@ -1,34 +1,47 @@
 // Aggregates over the entries table. Each query reads only the entries_by_week index.
 import type { LocalDateTime, TimeRange } from '../domain/local-date-time';
+import type { Slot, SlotTotal } from '../domain/slot';
 import type { WeekStatAmount } from '../domain/week-summary';
 import type { Database } from './database';
 
-/** Sums one stat's entries in each of `ranges`, which must lie inside the week. */
-export function listRangeTotals<Range extends TimeRange>(
-  database: Database,
-  weekId: number,
-  statId: number,
-  ranges: Range[],
-): (Range & { totalCents: number })[] {
-  const rows = database.getAll<{ totalCents: number | null }>(
-    `SELECT (
-       SELECT sum(amount_cents) FROM entries
-       WHERE week_id = ? AND stat_id = ?
-         AND at >= ranges.value ->> 'startsAt' AND at < ranges.value ->> 'endsAt'
-     ) AS totalCents
-     FROM json_each(?) AS ranges ORDER BY ranges.key`,
-    [weekId, statId, JSON.stringify(ranges)],
-  );
-  return ranges.map((range, index) => ({ ...range, totalCents: rows[index]?.totalCents ?? 0 }));
+/** A range that lies inside one week. */
+export interface WeekPart extends TimeRange {
+  weekId: number;
 }
 
-export function sumEntriesInRange(
+/** CROSS JOIN fixes the order, so that each range is one search of the entries_by_week index. */
+export const ENTRIES_IN_RANGES = `json_each(?) AS ranges CROSS JOIN entries
+  ON week_id = ranges.value ->> 'weekId' AND stat_id = ?
+    AND at >= ranges.value ->> 'startsAt' AND at < ranges.value ->> 'endsAt'`;
+
+/** Sums one stat's entries in each of `ranges`. A range without entries is absent. */
+export function sumEntriesByRange<Range extends WeekPart>(
+  database: Database,
+  statId: number,
+  ranges: Range[],
+): Map<Range, number> {
+  const rows = database.getAll<{ rangeIndex: number; totalCents: number }>(
+    `SELECT ranges.key AS rangeIndex, sum(amount_cents) AS totalCents
+     FROM ${ENTRIES_IN_RANGES} GROUP BY ranges.key`,
+    [JSON.stringify(ranges), statId],
+  );
+  return new Map(rows.map((row) => [ranges[row.rangeIndex] as Range, row.totalCents]));
+}
+
+/** Returns null if the stat has no entries in `range`. */
+export function findRangeTotal(database: Database, statId: number, range: WeekPart): number | null {
+  return sumEntriesByRange(database, statId, [range]).get(range) ?? null;
+}
+
+export function listSlotTotals(
   database: Database,
   weekId: number,
   statId: number,
-  range: TimeRange,
-): number {
-  return listRangeTotals(database, weekId, statId, [range])[0]?.totalCents ?? 0;
+  slots: Slot[],
+): SlotTotal[] {
+  const ranges = slots.map((slot) => ({ ...slot, weekId }));
+  const centsByRange = sumEntriesByRange(database, statId, ranges);
+  return ranges.map((range) => ({ ...range, totalCents: centsByRange.get(range) ?? 0 }));
 }
 
 /** Sums one stat's entries from the week's start up to and including `through`. */
@@ -65,19 +78,6 @@ export function findLatestEntryAt(
     [weekId, statId],
   );
   return row?.at ?? null;
-}
-
-export function hasEntriesInRange(
-  database: Database,
-  weekId: number,
-  statId: number,
-  range: TimeRange,
-): boolean {
-  const rows = database.getAll(
-    'SELECT 1 FROM entries WHERE week_id = ? AND stat_id = ? AND at >= ? AND at < ? LIMIT 1',
-    [weekId, statId, range.startsAt, range.endsAt],
-  );
-  return rows.length > 0;
 }
 
 export function hasWeekEntries(database: Database, weekId: number): boolean {

@@ -13,7 +13,7 @@ export function getMeta(database: Database): Meta {
   const [meta] = database.getAll<Meta>(
     `SELECT last_auto_backup_at AS lastAutoBackupAt, last_export_at AS lastExportAt,
        reminder_deferred_at AS reminderDeferredAt,
-       (SELECT created_at FROM entries WHERE id > last_exported_entry_id ORDER BY id LIMIT 1)
+       (SELECT min(created_at) FROM entries WHERE created_at > coalesce(last_export_at, ''))
          AS unexportedSince
      FROM meta`,
     [],
@@ -26,13 +26,8 @@ export function updateLastAutoBackupAt(database: Database, instant: string): voi
   database.run('UPDATE meta SET last_auto_backup_at = ?', [instant]);
 }
 
-/** Also stores the newest entry id of that time, so `getMeta` needs no index on `created_at`. */
-export function updateLastExportAt(database: Database, instant: string | null): void {
-  database.run(
-    `UPDATE meta SET last_export_at = ?, last_exported_entry_id = coalesce(
-       (SELECT id FROM entries WHERE created_at <= ? ORDER BY id DESC LIMIT 1), 0)`,
-    [instant, instant],
-  );
+export function updateLastExportAt(database: Database, instant: string): void {
+  database.run('UPDATE meta SET last_export_at = ?', [instant]);
 }
 
 export function updateReminderDeferredAt(database: Database, instant: string): void {

@@ -8,7 +8,6 @@ export const MIGRATIONS = [
     id INTEGER PRIMARY KEY CHECK (id = 1),
     last_auto_backup_at TEXT,
     last_export_at TEXT,
-    last_exported_entry_id INTEGER NOT NULL DEFAULT 0,
     reminder_deferred_at TEXT
   ) STRICT;
   INSERT INTO meta (id) VALUES (1);
@@ -68,6 +67,7 @@ export const MIGRATIONS = [
     created_at TEXT NOT NULL
   ) STRICT;
   CREATE INDEX entries_by_week ON entries (week_id, stat_id, at, amount_cents);
+  CREATE INDEX entries_by_creation ON entries (created_at);
 
   CREATE TRIGGER add_volume AFTER INSERT ON entries BEGIN
     UPDATE stats SET volume_cents = volume_cents + abs(NEW.amount_cents) WHERE id = NEW.stat_id;

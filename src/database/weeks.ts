@@ -1,4 +1,5 @@
 import type { LocalDateTime, TimeRange, Weekday } from '../domain/local-date-time';
+import type { Stat } from '../domain/stat';
 import type { Week } from '../domain/week';
 import type { Database, SqlValue } from './database';
 
@@ -69,6 +70,18 @@ export function listAveragedWeeks(database: Database, week: Week): Week[] {
      ORDER BY starts_at DESC LIMIT 4`,
     [week.projectId, week.startsAt],
   );
+}
+
+/** Returns the first week in which `stat` has an entry or a quota. */
+export function findFirstStatWeek(database: Database, stat: Stat): Week | undefined {
+  return selectWeeks(
+    database,
+    `WHERE project_id = ? AND (
+       EXISTS (SELECT 1 FROM entries WHERE week_id = weeks.id AND stat_id = ?) OR
+       EXISTS (SELECT 1 FROM quotas WHERE week_id = weeks.id AND stat_id = ? AND target IS NOT NULL)
+     ) ORDER BY starts_at LIMIT 1`,
+    [stat.projectId, stat.id, stat.id],
+  )[0];
 }
 
 /** Returns the weeks after `week` that have entries, newest first. */

@@ -1,4 +1,5 @@
-import { createBackupExport, recordExport } from '../services/backup/export-backup';
+import { createBackupExport } from '../services/backup/export-backup';
+import { recordExport } from '../services/backup/export-reminder';
 import { useDatabase } from './use-database';
 import { useDependencies } from './use-dependencies';
 import { useFileExport } from './use-file-export';

@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 import { insertEntry } from '../database/entries';
-import { hasEntriesInRange, sumEntriesInRange } from '../database/entry-totals';
+import { findRangeTotal } from '../database/entry-totals';
 import { findProject } from '../database/projects';
 import { runTransaction } from '../database/run-transaction';
 import { listActiveStats } from '../database/stats';
@@ -22,7 +22,7 @@ export interface DayTotal {
   /** Null if the slot has no entries. */
   loggedCents: number | null;
   /** Logged on the slot's date before the slot starts. A till's total for the date includes it. */
-  earlierCents: number;
+  earlierCents: number | null;
 }
 
 export interface DayTotals {
@@ -56,10 +56,10 @@ export function loadDayTotals(
   const earlierWeek = findWeekAt(database, projectId, earlierRange.startsAt);
   const totals = listActiveStats(database, projectId).map((stat) => ({
     stat,
-    loggedCents: findLoggedCents(database, week.id, stat.id, slot),
+    loggedCents: findRangeTotal(database, stat.id, { ...slot, weekId: week.id }),
     earlierCents: earlierWeek
-      ? sumEntriesInRange(database, earlierWeek.id, stat.id, earlierRange)
-      : 0,
+      ? findRangeTotal(database, stat.id, { ...earlierRange, weekId: earlierWeek.id })
+      : null,
   }));
 
   const recentSlots = loadRecentSlots(database, getWeekAt(database, projectId, now), now);
@@ -82,21 +82,11 @@ export function saveDayTotals(
     };
 
     return totals.flatMap(({ statId, totalCents }) => {
-      const loggedCents = findLoggedCents(database, weekId, statId, slot);
+      // Null differs from zero: a typed 0 is stored, so that the day does not look forgotten.
+      const loggedCents = findRangeTotal(database, statId, { ...slot, weekId });
       if (totalCents === null || totalCents === loggedCents) return [];
       const amountCents = totalCents - (loggedCents ?? 0);
       return [insertEntry(database, { ...sharedFields, statId, amountCents })];
     });
   });
-}
-
-/** Null differs from zero: a typed 0 is stored, so that the day does not look forgotten. */
-function findLoggedCents(
-  database: Database,
-  weekId: number,
-  statId: number,
-  slot: TimeRange,
-): number | null {
-  if (!hasEntriesInRange(database, weekId, statId, slot)) return null;
-  return sumEntriesInRange(database, weekId, statId, slot);
 }

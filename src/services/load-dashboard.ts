@@ -1,13 +1,9 @@
 import type { Database } from '../database/database';
-import { hasWeekEntries, sumEntriesInRange } from '../database/entry-totals';
+import { hasWeekTotalEntry } from '../database/entries';
+import { findRangeTotal, hasWeekEntries, type WeekPart } from '../database/entry-totals';
 import { listActiveStats } from '../database/stats';
 import { findPreviousWeek, findWeekAt } from '../database/weeks';
-import {
-  isInRange,
-  type LocalDateTime,
-  type TimeRange,
-  type Weekday,
-} from '../domain/local-date-time';
+import { isInRange, type LocalDateTime, type Weekday } from '../domain/local-date-time';
 import { findPaceDeadline } from '../domain/pace';
 import { listSlots } from '../domain/slot';
 import {
@@ -28,8 +24,7 @@ export interface Dashboard extends WeekReport {
   paceDeadline: LocalDateTime | null;
 }
 
-interface ComparedRange extends TimeRange {
-  weekId: number;
+interface ComparedRange extends WeekPart {
   weekday: Weekday;
 }
 
@@ -46,10 +41,7 @@ export function loadDashboard(
   const range = findComparedRange(database, report, now);
   const statReports = report.statReports.map((statReport) => ({
     ...statReport,
-    lastWeek: range && {
-      weekday: range.weekday,
-      totalCents: sumEntriesInRange(database, range.weekId, statReport.stat.id, range),
-    },
+    lastWeek: range && loadComparison(database, range, statReport.stat.id),
   }));
   const hasPace = statReports.some(({ pace }) => pace !== null);
   return {
@@ -57,6 +49,15 @@ export function loadDashboard(
     statReports,
     paceDeadline: hasPace ? findPaceDeadline(report.slots, now) : null,
   };
+}
+
+function loadComparison(
+  database: Database,
+  range: ComparedRange,
+  statId: number,
+): DashboardStatReport['lastWeek'] {
+  if (hasWeekTotalEntry(database, range.weekId, statId)) return null;
+  return { weekday: range.weekday, totalCents: findRangeTotal(database, statId, range) ?? 0 };
 }
 
 /** Returns null if last week has no entries, or covers other days after a change of week start. */

@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
-import { listRangeTotals } from '../database/entry-totals';
-import { listAveragedWeeks } from '../database/weeks';
+import { hasWeekTotalEntry } from '../database/entries';
+import { listSlotTotals } from '../database/entry-totals';
 import type { LocalDateTime } from '../domain/local-date-time';
 import {
   calculateDailyTarget,
@@ -10,6 +10,7 @@ import {
 } from '../domain/outlook';
 import { findSlot, listSlots } from '../domain/slot';
 import type { Week } from '../domain/week';
+import { loadAveragedWeeks } from './load-average-total';
 import type { StatReport } from './load-week-report';
 
 /** What the rest of the current week holds for one stat. */
@@ -28,9 +29,9 @@ export function loadOutlook(
   now: LocalDateTime,
 ): Outlook {
   const { stat, slotTotals, totalCents, quotaCents } = report;
-  const pastWeeks = listAveragedWeeks(database, week).map((pastWeek) =>
-    listRangeTotals(database, pastWeek.id, stat.id, listSlots(pastWeek)),
-  );
+  const pastWeeks = loadAveragedWeeks(database, week, stat)
+    .filter((pastWeek) => !hasWeekTotalEntry(database, pastWeek.id, stat.id))
+    .map((pastWeek) => listSlotTotals(database, pastWeek.id, stat.id, listSlots(pastWeek)));
   const projectionCents = calculateProjection(slotTotals, pastWeeks, now, stat.decimals);
   if (quotaCents === null || totalCents >= quotaCents) {
     return { projectionCents, dailyTarget: null, laterDailyTarget: null };

@@ -11,7 +11,7 @@ beforeEach(async () => {
   database = await createTestDatabase();
 });
 
-/** Logs one total per week against a quota of 10. Null is a holiday; the last week is current. */
+/** Logs one total per week against a quota of 10. Null is a gap; the last week is current. */
 function loadTrend(weeklyTotals, { quotaKind = 'minimum', weekCount = null } = {}) {
   const { projectId, statId } = seedProject(database, {
     stats: [{ quotaKind, quotaCents: 10_00 }],
@@ -42,8 +42,12 @@ it('does not judge a week without entries', () => {
   expect(loadTrend([10, null, 9, 0])).toMatchObject({ hitCount: 1, judgedCount: 2 });
 });
 
-it('ends a streak at a miss but not at a holiday', () => {
-  expect(loadTrend([10, 9, 10, null, 11, 0]).streakWeekCount).toBe(2);
+it('ends a streak at a miss', () => {
+  expect(loadTrend([10, 9, 10, 0]).streakWeekCount).toBe(1);
+});
+
+it('continues a streak over a gap', () => {
+  expect(loadTrend([10, null, 11, 0]).streakWeekCount).toBe(2);
 });
 
 it('follows a streak beyond the period', () => {
@@ -73,15 +77,57 @@ it('gives a stat the total 0 in a week where only another stat has entries', () 
   expect(calls.points[0].result.totalCents).toBe(0);
 });
 
-it("leaves a short transition week out of the average and a maximum's best week", () => {
-  const now = '2027-01-15T10:00:00';
-  const { projectId, statId } = seedProject(database, { stats: [{ quotaKind: 'maximum' }] });
-  seedEntry(database, statId, 50_00, FIRST_TUESDAY);
-  changeProject(database, projectId, FIRST_TUESDAY, () => ({ weekStartDay: 4 }));
-  createMissingWeeks(database, now);
-  seedEntry(database, statId, 2_00, '2027-01-12T10:00:00');
+describe('after a first week with 50 of at most 60', () => {
+  const SECOND_TUESDAY = '2027-01-12T10:00:00';
+  const THIRD_TUESDAY = '2027-01-19T10:00:00';
+  let projectId;
+  let statId;
 
-  const [trend] = loadTrends(database, projectId, null, now).statTrends;
+  beforeEach(() => {
+    ({ projectId, statId } = seedProject(database, {
+      stats: [{ quotaKind: 'maximum', quotaCents: 60_00 }],
+    }));
+    seedEntry(database, statId, 50_00, FIRST_TUESDAY);
+  });
 
-  expect(trend).toMatchObject({ averageCents: 50_00, bestCents: 50_00 });
+  function changeStats(getStats) {
+    changeProject(database, projectId, SECOND_TUESDAY, ({ stats }) => ({
+      stats: getStats(stats[0]),
+    }));
+  }
+
+  function loadNewestTrend() {
+    createMissingWeeks(database, THIRD_TUESDAY);
+    return loadTrends(database, projectId, null, THIRD_TUESDAY).statTrends.at(-1);
+  }
+
+  it.each(['averageCents', 'bestCents'])('leaves a short transition week out of %s', (figure) => {
+    changeProject(database, projectId, FIRST_TUESDAY, () => ({ weekStartDay: 4 }));
+    seedEntry(database, statId, 2_00, SECOND_TUESDAY);
+
+    expect(loadNewestTrend()[figure]).toBe(50_00);
+  });
+
+  it.each(['averageCents', 'bestCents'])(
+    "leaves the weeks before a stat's first use out of %s",
+    (figure) => {
+      changeStats((stat) => [stat, { ...stat, statId: null }]);
+      seedEntry(database, statId + 1, 100_00, SECOND_TUESDAY);
+
+      expect(loadNewestTrend()[figure]).toBe(100_00);
+    },
+  );
+
+  it('ends the streak at a week without a quota', () => {
+    changeStats((stat) => [{ ...stat, quotaCents: null }]);
+    seedEntry(database, statId, 2_00, SECOND_TUESDAY);
+
+    expect(loadNewestTrend().streakWeekCount).toBe(0);
+  });
+
+  it('has no current streak once the stat is archived', () => {
+    changeStats((stat) => [{ ...stat, archived: true }]);
+
+    expect(loadNewestTrend().streakWeekCount).toBe(0);
+  });
 });

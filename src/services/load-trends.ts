@@ -1,12 +1,11 @@
 import type { Database } from '../database/database';
 import { findProject } from '../database/projects';
 import { listStats } from '../database/stats';
-import { getWeekAt, listAveragedWeeks, listHistoryWeeks } from '../database/weeks';
+import { findFirstStatWeek, getWeekAt, listHistoryWeeks } from '../database/weeks';
 import type { LocalDateTime } from '../domain/local-date-time';
 import type { Project } from '../domain/project';
 import type { Stat } from '../domain/stat';
 import {
-  calculateAverageTotal,
   countQuotaResults,
   findBestTotal,
   listTrendPoints,
@@ -14,6 +13,7 @@ import {
   type TrendPoint,
 } from '../domain/trend';
 import type { WeekSummary } from '../domain/week-summary';
+import { loadAverageTotal } from './load-average-total';
 import { loadWeekSummaries } from './load-week-summaries';
 
 const STREAK_PAGE_WEEK_COUNT = 52;
@@ -51,11 +51,6 @@ export function loadTrends(
   const weeks = [currentWeek, ...listHistoryWeeks(database, currentWeek, weekCount)];
   const summaries = loadWeekSummaries(database, weeks, now);
   const periodSummaries = summaries.slice(0, weekCount ?? summaries.length);
-  const averagedSummaries = loadWeekSummaries(
-    database,
-    listAveragedWeeks(database, currentWeek),
-    now,
-  );
 
   const statTrends = listStats(database, projectId)
     .map((stat) => ({
@@ -66,12 +61,20 @@ export function loadTrends(
     .map(({ stat, points }) => ({
       stat,
       points,
-      averageCents: calculateAverageTotal(averagedSummaries, stat),
-      bestCents: findBestTotal(periodSummaries, stat),
+      averageCents: loadAverageTotal(database, currentWeek, stat, now),
+      bestCents: loadBestTotal(database, periodSummaries, stat),
       ...countQuotaResults(periodSummaries, stat.id),
       streakWeekCount: stat.archived ? 0 : loadStreak(database, stat.id, summaries, now),
     }));
   return { project, statTrends };
+}
+
+/** A total of 0 from before the stat was first used would be the best week of every maximum. */
+function loadBestTotal(database: Database, summaries: WeekSummary[], stat: Stat): number | null {
+  const firstWeek = findFirstStatWeek(database, stat);
+  if (!firstWeek) return null;
+  const usedSummaries = summaries.filter(({ week }) => week.startsAt >= firstWeek.startsAt);
+  return findBestTotal(usedSummaries, stat);
 }
 
 /** Reads weeks before `summaries` only while the streak lasts. */

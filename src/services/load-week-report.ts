@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import { findLatestEntryAt, listRangeTotals, sumEntriesThrough } from '../database/entry-totals';
+import { findLatestEntryAt, listSlotTotals, sumEntriesThrough } from '../database/entry-totals';
 import { getProject } from '../database/projects';
 import { findQuotaCents } from '../database/quotas';
 import { listCumulativePoints, type ChartPoint } from '../domain/chart-series';
@@ -58,7 +58,7 @@ export function loadStatReport(
   now: LocalDateTime,
 ): StatReport {
   const { quotaKind, decimals } = stat;
-  const slotTotals = listRangeTotals(database, week.id, stat.id, slots);
+  const slotTotals = listSlotTotals(database, week.id, stat.id, slots);
   const totalCents = sumSlotTotals(slotTotals);
   const quotaCents = findQuotaCents(database, week.id, stat.id);
   const pace =

@@ -3,21 +3,16 @@ import { hasWeekEntries } from '../database/entry-totals';
 import { getProject, listProjects } from '../database/projects';
 import { findQuotaCents } from '../database/quotas';
 import { getStat } from '../database/stats';
-import {
-  findPreviousWeek,
-  getWeekAt,
-  listAveragedWeeks,
-  listHistoryWeeks,
-} from '../database/weeks';
+import { findPreviousWeek, getWeekAt, listHistoryWeeks } from '../database/weeks';
 import { suggestQuota } from '../domain/default-quota';
 import type { LocalDateTime } from '../domain/local-date-time';
 import type { Project } from '../domain/project';
 import type { StatQuota } from '../domain/quota';
 import { getDefaultEntryTime } from '../domain/slot';
 import type { Stat } from '../domain/stat';
-import { calculateAverageTotal } from '../domain/trend';
 import { calculatePreviousWeekRange, isFullWeek, type Week } from '../domain/week';
 import { findStatResult, type StatResult } from '../domain/week-summary';
+import { loadAverageTotal } from './load-average-total';
 import { loadDefaultQuotas } from './load-default-quotas';
 import { loadWeekSummaries } from './load-week-summaries';
 
@@ -57,13 +52,12 @@ export function loadWeekSetup(database: Database, now: LocalDateTime): WeekSetup
   const lastWeek = findPreviousWeek(database, week);
   const lastWeekSchedule = lastWeek ?? { ...week, ...calculatePreviousWeekRange(week.startsAt) };
   const [lastWeekSummary] = loadWeekSummaries(database, lastWeek ? [lastWeek] : [], now);
-  const averagedSummaries = loadWeekSummaries(database, listAveragedWeeks(database, week), now);
 
   const statSetups = loadPrefilledQuotas(database, week).map(({ statId, quotaCents }) => {
     const stat = getStat(database, statId);
     const lastWeekResult = lastWeekSummary && findStatResult(lastWeekSummary, statId);
     const fullWeekResult = isFullWeek(lastWeekSchedule) ? lastWeekResult : undefined;
-    const averageCents = calculateAverageTotal(averagedSummaries, stat);
+    const averageCents = loadAverageTotal(database, week, stat, now);
     return {
       stat,
       quotaCents,

@@ -1,5 +1,9 @@
 import { getColumnName, type CsvTable } from './csv-table';
 
+/** "Weekday" and "Weekend" name days. */
+const WEEK_NAME_PATTERN = /^week(?![ _-]?day|end(?!ing))/i;
+const WEEK_ENDING_NAME_PATTERN = /^week(?:[ _-]end|ending)/i;
+
 export interface RowFilter {
   columnIndex: number;
   value: string;
@@ -32,5 +36,9 @@ export function listSummedColumns(mapping: CsvMapping): number[] {
 
 /** Under a header such as "Week start" or "Week ending", a row stands for its whole week. */
 export function getRowPeriod(table: CsvTable, mapping: CsvMapping): RowPeriod {
-  return /^week(?!day)/i.test(getColumnName(table, mapping.dateColumnIndex)) ? 'week' : 'day';
+  return WEEK_NAME_PATTERN.test(getColumnName(table, mapping.dateColumnIndex)) ? 'week' : 'day';
+}
+
+export function hasWeekEndingDates(table: CsvTable, mapping: CsvMapping): boolean {
+  return WEEK_ENDING_NAME_PATTERN.test(getColumnName(table, mapping.dateColumnIndex));
 }

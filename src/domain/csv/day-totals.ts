@@ -1,6 +1,6 @@
 import { MAX_AMOUNT_CENTS } from '../amount';
 import { fromEpochDay, type EpochDay } from '../epoch-time';
-import { getDatePart, type LocalDateTime } from '../local-date-time';
+import { DAYS_PER_WEEK, getDatePart, type LocalDateTime } from '../local-date-time';
 import { CsvError } from './csv-error';
 
 /** One stat's totals in a file, by the date of their slots. */
@@ -19,6 +19,12 @@ export function findDateSpan(statTotals: StatDayTotals[]): DateSpan | null {
   const days = [...new Set(statTotals.flatMap(({ centsByDay }) => [...centsByDay.keys()]))];
   if (days.length === 0) return null;
   return { firstDate: fromEpochDay(Math.min(...days)), lastDate: fromEpochDay(Math.max(...days)) };
+}
+
+/** True if there are several totals and all fall on one weekday, as weekly totals do. */
+export function isWeeklySeries({ centsByDay }: StatDayTotals): boolean {
+  const weekdays = new Set([...centsByDay.keys()].map((epochDay) => epochDay % DAYS_PER_WEEK));
+  return centsByDay.size > 1 && weekdays.size === 1;
 }
 
 /** Each total becomes one entry, so it must respect an entry's limit. */

@@ -1,5 +1,6 @@
 import { parseDecimal } from '../amount';
 import { normalizeText } from './cell-text';
+import { CURRENCY_CODES } from './currency-codes';
 
 export const DECIMAL_MARKS = ['.', ','] as const;
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
@@ -11,8 +12,11 @@ interface CellAmount {
 }
 
 const CURRENCY_SYMBOL = '[A-Z]{0,3}[$£¥฿\\u20A0-\\u20BF]';
-const CURRENCY_NAME = '[A-Z]{3}|usd|eur|gbp|(?:[Kk]r|Fr|Rs|Rp)\\.?|zł|Kč|Ft|lei|RM|R';
-const CURRENCY_PATTERN = new RegExp(`${CURRENCY_SYMBOL}|${CURRENCY_NAME}`, 'g');
+const CURRENCY_NAME = 'usd|eur|gbp|(?:[Kk]r|Fr|Rs|Rp)\\.?|zł|Kč|Ft|lei|RMB?|R';
+const CURRENCY_PATTERN = new RegExp(
+  [CURRENCY_SYMBOL, ...CURRENCY_CODES, CURRENCY_NAME].join('|'),
+  'g',
+);
 
 /** Special spaces and full-width forms. NFKC on the whole cell would turn 980¹ into 9801. */
 const WIDE_FORM_PATTERN = /[\s\uFF01-\uFFE6]/g;

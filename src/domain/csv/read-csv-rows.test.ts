@@ -5,7 +5,11 @@ import { fromEpochDay, toEpochDay } from '../epoch-time';
 import { getDatePart } from '../local-date-time';
 import { readCsvRows } from './read-csv-rows';
 
-const CALENDAR = { getStartSeconds: () => 0, endDay: toEpochDay('2027-01-11T00:00:00') };
+const CALENDAR = {
+  isWeekStart: () => false,
+  getStartSeconds: () => 0,
+  endDay: toEpochDay('2027-01-11T00:00:00'),
+};
 
 function readText(text, mappingChanges) {
   const reading = readCsvRows(buildCsvRequest(text, mappingChanges), CALENDAR);

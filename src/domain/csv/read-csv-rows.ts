@@ -1,7 +1,7 @@
 import { fromEpochSeconds, SECONDS_PER_DAY, toEpochDay, type EpochDay } from '../epoch-time';
 import { SUPPORTED_RANGE, type LocalDateTime } from '../local-date-time';
 import { isBlank } from './cell-text';
-import type { CsvMapping } from './csv-mapping';
+import { hasWeekEndingDates, type CsvMapping } from './csv-mapping';
 import { getColumnName, type CsvTable } from './csv-table';
 import { validateDayTotals, type StatDayTotals } from './day-totals';
 import type { CsvFormats } from './detect-formats';
@@ -72,6 +72,7 @@ export function readCsvRows(request: CsvRequest, calendar: SlotCalendar): CsvRea
   const isTotalsRow = createTotalsRowCheck(table, mapping);
   const accumulators = createAccumulators(request);
   const reading = createReading(table, accumulators);
+  const isWeekEnding = hasWeekEndingDates(table, mapping);
   let isInOtherTable = false;
 
   function readFurtherHeader(cells: string[]): SkipReason | null {
@@ -88,7 +89,7 @@ export function readCsvRows(request: CsvRequest, calendar: SlotCalendar): CsvRea
     if (isInOtherTable) return OTHER_TABLE_REASON;
     if (hasExtraCells(cells)) return EXTRA_CELL_REASON;
 
-    const slotDay = getSlotDay(time, calendar);
+    const slotDay = getSlotDay(time, calendar, isWeekEnding);
     if (slotDay < FIRST_DAY) return 'Is dated before the year 2000';
     if (slotDay >= calendar.endDay) return 'Is dated after this week';
     if (isTotalsRow(cells)) {
@@ -132,8 +133,13 @@ function createReading(table: CsvTable, accumulators: StatAccumulator[]): CsvRea
   };
 }
 
-/** A date without a time belongs to the slot that starts on it. */
-function getSlotDay({ epochDay, secondsOfDay }: RowTime, calendar: SlotCalendar): EpochDay {
+/** A date without a time belongs to the slot that starts on it, unless it names a week's end. */
+function getSlotDay(
+  { epochDay, secondsOfDay }: RowTime,
+  calendar: SlotCalendar,
+  isWeekEnding: boolean,
+): EpochDay {
+  if (isWeekEnding && calendar.isWeekStart(epochDay)) return epochDay - 1;
   const isBeforeStart = secondsOfDay !== null && secondsOfDay < calendar.getStartSeconds(epochDay);
   return isBeforeStart ? epochDay - 1 : epochDay;
 }

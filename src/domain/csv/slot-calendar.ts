@@ -1,6 +1,11 @@
 // Exactly one slot starts on each date, also in a transition week, so a date identifies a slot.
 import { SECONDS_PER_DAY, toEpochDay, toEpochSeconds, type EpochDay } from '../epoch-time';
-import { countCalendarDays, type LocalDateTime, type TimeRange } from '../local-date-time';
+import {
+  countCalendarDays,
+  DAYS_PER_WEEK,
+  type LocalDateTime,
+  type TimeRange,
+} from '../local-date-time';
 import { listSlots } from '../slot';
 import type { Week } from '../week';
 
@@ -12,6 +17,7 @@ export interface DatedSlot extends TimeRange {
 export interface SlotCalendar {
   /** Returns the second of `epochDay` at which its slot starts. */
   getStartSeconds: (epochDay: EpochDay) => number;
+  isWeekStart: (epochDay: EpochDay) => boolean;
   /** The date of the first slot that cannot take entries. */
   endDay: EpochDay;
 }
@@ -34,13 +40,20 @@ export function listSlotDays(week: TimeRange): EpochDay[] {
 
 /** Covers `weeks`, which are oldest first, and the earlier weeks that an import would create. */
 export function createSlotCalendar(weeks: Week[], currentWeek: Week): SlotCalendar {
-  const earlierStartSeconds = getSecondsOfDay((weeks[0] ?? currentWeek).startsAt);
+  const { startsAt: oldestStart } = weeks[0] ?? currentWeek;
+  const oldestDay = toEpochDay(oldestStart);
+  const earlierStartSeconds = getSecondsOfDay(oldestStart);
+  const laterStartDays = new Set(weeks.map((week) => toEpochDay(week.endsAt)));
   // A slot's end is the start of the next date's slot, which also covers the date `endDay`.
   const startSecondsByDay = new Map(
     listDatedSlots(weeks).map((slot) => [slot.epochDay + 1, getSecondsOfDay(slot.endsAt)]),
   );
   return {
     getStartSeconds: (epochDay) => startSecondsByDay.get(epochDay) ?? earlierStartSeconds,
+    isWeekStart: (epochDay) =>
+      epochDay > oldestDay
+        ? laterStartDays.has(epochDay)
+        : (oldestDay - epochDay) % DAYS_PER_WEEK === 0,
     endDay: toEpochDay(currentWeek.endsAt),
   };
 }

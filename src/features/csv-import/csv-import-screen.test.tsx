@@ -203,3 +203,12 @@ describe('confirming', () => {
     expect(listStoredAmounts(database, statId)).toEqual(PLAIN_SALES);
   });
 });
+
+it('writes no recovery backup for an import that adds nothing', async () => {
+  seedEntry(database, statId, 5_00, '2027-01-04T10:00:00');
+  await openPreview('Date,Sales\n2027-01-04,5');
+
+  await pressButton('Import');
+
+  expect(app.backupStore.listFileNames()).toEqual(['backup-20270105-1000.json']);
+});

@@ -1,5 +1,4 @@
 import { formatCount } from '../../formatting/format-count';
-import { useDatabase } from '../../hooks/use-database';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useLocale } from '../../hooks/use-locale';
 import { useLongJob } from '../../hooks/use-long-job';
@@ -15,28 +14,30 @@ interface CsvImportInput {
 
 /** Returns a long job that backs up, imports and reports. It resolves true if it imported. */
 export function useCsvImport(): (input: CsvImportInput) => Promise<boolean | undefined> {
-  const database = useDatabase();
   const { clock } = useDependencies();
   const { languageTag } = useLocale();
   const runWithRecoveryBackup = useRecoveryBackup();
   const showMessage = useShowMessage();
 
-  function importPreview({ preview, overlapChoice }: CsvImportInput): void {
-    const entryCount = importCsv(database, preview, overlapChoice, clock.getNow().utc);
-    if (entryCount === 0) {
+  async function importPreview({ preview, overlapChoice }: CsvImportInput): Promise<boolean> {
+    // A recovery backup for an import that changes nothing would only displace a useful one.
+    if (overlapChoice === 'keep' && !preview.statPreviews.some((stat) => stat.hasNewAmounts)) {
       void showMessage(
         'Nothing new',
         'Every day in this file already has entries. They were kept.',
       );
-    } else {
+      return true;
+    }
+    return runWithRecoveryBackup((database) => {
+      const entryCount = importCsv(database, preview, overlapChoice, clock.getNow().utc);
       const entries = formatCount(entryCount, ['entry was', 'entries were'], languageTag);
       void showMessage('Import complete', `${entries} saved. Past weeks are in History.`);
-    }
+    });
   }
 
   return useLongJob({
     busyLabel: 'Importing…',
     errorTitle: 'Could not import',
-    run: (input: CsvImportInput) => runWithRecoveryBackup(() => importPreview(input)),
+    run: importPreview,
   });
 }

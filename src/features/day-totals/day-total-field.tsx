@@ -41,7 +41,7 @@ export function DayTotalField({ form, index, data, total }: DayTotalFieldProps):
       <Caption>
         {formatEffect(parseAmountInput(text, locale.languageTag), loggedCents, amountStyle)}
       </Caption>
-      {earlierCents !== 0 && (
+      {earlierCents !== null && (
         <Caption>
           Leave out the {formatAmount(earlierCents, amountStyle)} logged on{' '}
           {formatWeekday(data.slot.weekday, 'short', locale)} before{' '}

@@ -9,7 +9,7 @@ import { useBackupExport } from '../../hooks/use-backup-export';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useDependencies } from '../../hooks/use-dependencies';
-import { deferExportReminder, loadExportReminder } from '../../services/backup/export-backup';
+import { deferExportReminder, loadExportReminder } from '../../services/backup/export-reminder';
 
 export function ExportReminder(): ReactNode {
   const { clock } = useDependencies();

@@ -1,6 +1,6 @@
 import { replaceBackupTables, summarizeTables } from '../../database/backup-tables';
 import type { Database } from '../../database/database';
-import { getMeta, updateLastExportAt } from '../../database/meta';
+import { updateLastExportAt } from '../../database/meta';
 import { runTransaction } from '../../database/run-transaction';
 import { summarizeBackup, type Backup, type DataSummary } from '../../domain/backup/backup';
 import type { LocalDateTime } from '../../domain/local-date-time';
@@ -21,10 +21,8 @@ export function importBackup(
     replaceBackupTables(database, backup);
     for (const project of backup.projects) fillWeekGaps(database, project);
     ensureCurrentWeeks(database, now);
-
-    // An unchanged time is stored again, because the entry ids that it covers have changed.
-    const exportedAt = new Date(backup.exportedAt).toISOString();
-    updateLastExportAt(database, source === 'export' ? exportedAt : getMeta(database).lastExportAt);
+    if (source === 'export')
+      updateLastExportAt(database, new Date(backup.exportedAt).toISOString());
   });
 }
 

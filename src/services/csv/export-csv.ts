@@ -1,6 +1,6 @@
-import { listEntryExportRows, sumEntriesByRange } from '../../database/bulk-entries';
+import { listEntryExportRows } from '../../database/bulk-entries';
 import type { Database } from '../../database/database';
-import { hasStatEntries, listWeekTotals } from '../../database/entry-totals';
+import { hasStatEntries, listWeekTotals, sumEntriesByRange } from '../../database/entry-totals';
 import { listWeekQuotas } from '../../database/quotas';
 import { listStats } from '../../database/stats';
 import { getWeekAt, listLaterWeeksWithEntries, listWeeks } from '../../database/weeks';

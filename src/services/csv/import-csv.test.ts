@@ -6,11 +6,18 @@ import {
   seedEntry,
   seedProject,
 } from '../../../test/builders';
-import { importCsvText, listStoredAmounts, previewCsvText } from '../../../test/csv';
+import {
+  importCsvText,
+  listStoredAmounts,
+  listWeeklyTotals,
+  previewCsvText,
+} from '../../../test/csv';
 import { listWeeks } from '../../database/weeks';
 import { fromEpochDay, toEpochDay } from '../../domain/epoch-time';
 import { serializeBackup } from '../backup/serialize-backup';
 import { createMissingWeeks } from '../create-missing-weeks';
+import { loadDashboard } from '../load-dashboard';
+import { loadStatDetail } from '../load-stat-detail';
 
 const NOW = '2027-01-05T16:00:00';
 
@@ -148,3 +155,44 @@ it('refuses amounts whose absolute sum a backup could not hold', () => {
     'stat_volume_limit',
   );
 });
+
+describe.each(['Week start', 'Date'])('weekly totals under the header "%s"', (header) => {
+  let projectId;
+  let statId;
+
+  beforeEach(() => {
+    ({ projectId, statId } = seedProject(database));
+    importCsvText(database, projectId, `${header},Sales\n2026-12-21,5000\n2026-12-28,5000`, NOW);
+  });
+
+  it('are not compared day by day', () => {
+    expect(loadDashboard(database, projectId, NOW).statReports[0].lastWeek).toBeNull();
+  });
+
+  it('give no weekday averages to project from', () => {
+    expect(loadStatDetail(database, statId, NOW).outlook.projectionCents).toBeNull();
+  });
+});
+
+it('puts a "Week ending" date on the start weekday in the week that ends then', () => {
+  const { projectId, statId } = seedProject(database, { weekStartDay: 4, weekStartHour: 14 });
+
+  importCsvText(database, projectId, 'Week ending,Sales\n2026-12-24,1\n2027-01-07,2', NOW);
+
+  expect(listWeeklyTotals(database, statId)).toEqual([
+    { startsAt: '2026-12-17T14:00:00', totalCents: 1_00 },
+    { startsAt: '2026-12-31T14:00:00', totalCents: 2_00 },
+  ]);
+});
+
+it.each(['Weekend date', 'Week day'])(
+  'replaces only single days under the header "%s"',
+  (header) => {
+    const { projectId, statId } = seedProject(database);
+    seedEntry(database, statId, 5_00, '2027-01-04T10:00:00');
+
+    importCsvText(database, projectId, `${header},Sales\n2027-01-09,1`, NOW, 'replace');
+
+    expect(listWeeklyTotals(database, statId)).toMatchObject([{ totalCents: 6_00 }]);
+  },
+);

@@ -3,9 +3,9 @@ import type { Database } from '../../database/database';
 import { getProject } from '../../database/projects';
 import { runTransaction } from '../../database/run-transaction';
 import { listWeeks } from '../../database/weeks';
-import type { StatDayTotals } from '../../domain/csv/day-totals';
+import { isWeeklySeries, type StatDayTotals } from '../../domain/csv/day-totals';
 import { listDatedSlots, type DatedSlot } from '../../domain/csv/slot-calendar';
-import type { Entry } from '../../domain/entry';
+import { WEEK_TOTAL_NOTE, type Entry } from '../../domain/entry';
 import { getDatePart } from '../../domain/local-date-time';
 import { ensureWeekAt } from '../ensure-week-at';
 import { listPeriodRanges, loadOverlaps } from './load-csv-overlaps';
@@ -14,7 +14,7 @@ import type { CsvPreview } from './load-csv-preview';
 /** What to do where a stat already has entries. */
 export type OverlapChoice = 'keep' | 'replace' | 'add';
 
-const ENTRY_NOTE = 'Imported';
+const DAY_TOTAL_NOTE = 'Imported';
 
 /** Stores one entry per stat and slot, at the slot's start, and returns how many it stored. */
 export function importCsv(
@@ -40,7 +40,8 @@ export function importCsv(
       const keptDays = new Set(keptOverlaps.flatMap((overlap) => overlap.slotDays));
 
       const targetSlots = slots.filter((slot) => !keptDays.has(slot.epochDay));
-      const entries = buildEntries(totals, targetSlots, createdAt);
+      const note = period === 'week' || isWeeklySeries(totals) ? WEEK_TOTAL_NOTE : DAY_TOTAL_NOTE;
+      const entries = buildEntries(totals, targetSlots, note, createdAt);
       insertEntries(database, entries);
       entryCount += entries.length;
     }
@@ -51,11 +52,12 @@ export function importCsv(
 function buildEntries(
   { statId, centsByDay }: StatDayTotals,
   slots: DatedSlot[],
+  note: string,
   createdAt: string,
 ): Omit<Entry, 'id'>[] {
   return slots.flatMap(({ epochDay, weekId, startsAt }) => {
     const amountCents = centsByDay.get(epochDay);
     if (amountCents === undefined) return [];
-    return { statId, weekId, amountCents, at: startsAt, note: ENTRY_NOTE, createdAt };
+    return { statId, weekId, amountCents, at: startsAt, note, createdAt };
   });
 }

@@ -1,4 +1,4 @@
-import { sumEntriesByRange, type WeekPart } from '../../database/bulk-entries';
+import { sumEntriesByRange, type WeekPart } from '../../database/entry-totals';
 import type { Database } from '../../database/database';
 import { sumCents } from '../../domain/amount';
 import type { RowPeriod } from '../../domain/csv/csv-mapping';

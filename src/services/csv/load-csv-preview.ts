@@ -14,6 +14,8 @@ interface StatPreview {
   stat: Stat;
   /** Null if the file has no amount for the stat. */
   totalCents: number | null;
+  /** True if the file has an amount for a period without entries. */
+  hasNewAmounts: boolean;
   /** Both sides' totals over the periods that already have entries, or null if none has. */
   overlap: { periodCount: number; storedCents: number; fileCents: number } | null;
 }
@@ -53,6 +55,7 @@ function loadStatPreview(
   ranges: PeriodRange[],
 ): StatPreview {
   const overlaps = loadOverlaps(database, totals, ranges);
+  const overlappingDays = new Set(overlaps.flatMap(({ slotDays }) => slotDays));
   const overlap = {
     periodCount: overlaps.length,
     storedCents: sumCents(overlaps.map(({ storedCents }) => storedCents)),
@@ -61,6 +64,7 @@ function loadStatPreview(
   return {
     stat: getStat(database, totals.statId),
     totalCents: totals.centsByDay.size > 0 ? sumCents([...totals.centsByDay.values()]) : null,
+    hasNewAmounts: [...totals.centsByDay.keys()].some((day) => !overlappingDays.has(day)),
     overlap: overlaps.length > 0 ? overlap : null,
   };
 }
