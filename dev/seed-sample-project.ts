@@ -58,7 +58,7 @@ export function seedSampleProject(database: Database, options: SampleOptions): n
   return projectId;
 }
 
-/** The week's total lands within about 20% of the stat's quota. */
+/** The week's total is about 85% to 125% of the stat's quota. */
 function seedWeek(
   database: Database,
   week: Week,

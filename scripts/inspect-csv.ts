@@ -97,13 +97,13 @@ function resolveFormats(table: CsvTable, mapping: CsvMapping, options: Options):
   };
 }
 
-function printReading({ skippedRows, roundedCellCount, statTotals }: CsvReading): void {
+function printReading({ skippedRows, roundedCellCount, statDayTotals }: CsvReading): void {
   for (const { rowNumber, reason } of skippedRows) {
     console.error(`Skipped row ${rowNumber}: ${reason}`);
   }
   if (roundedCellCount > 0) console.error(`Amounts rounded to cents: ${roundedCellCount}`);
 
-  const dayTotals = statTotals
+  const dayTotals = statDayTotals
     .flatMap(({ centsByDay }) => [...centsByDay])
     .sort(([firstDay], [secondDay]) => firstDay - secondDay);
   if (dayTotals.length === 0) {

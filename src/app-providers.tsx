@@ -8,10 +8,10 @@ import { DatabaseErrorScreen } from './features/database-error/database-error-sc
 import { AutomaticBackupProvider } from './features/startup/automatic-backup-provider';
 import { CurrentTimeProvider } from './features/startup/current-time-provider';
 import { DatabaseProvider } from './features/startup/database-provider';
+import { LocaleProvider } from './features/startup/locale-provider';
 import { QueryProvider } from './features/startup/query-provider';
+import { UndoProvider } from './features/startup/undo-provider';
 import { DependenciesContext } from './hooks/use-dependencies';
-import { LocaleProvider } from './hooks/use-locale';
-import { UndoProvider } from './hooks/use-undo';
 import type { Dependencies } from './platform/dependencies';
 
 interface AppProvidersProps {

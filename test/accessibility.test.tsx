@@ -9,22 +9,23 @@ const WEDNESDAY = '2027-01-06T14:50:00';
 const BOTTOM_INSET = 48;
 
 /** In the sample project every id starts at 1, and week 3 is the current week. */
-const ROUTES = [
-  '/',
-  '/settings',
-  '/projects/1',
-  '/projects/1/history',
-  '/projects/1/spreadsheets',
-  '/weeks/1',
-  '/stats/1',
-  '/forms/new-project',
-  '/forms/edit-project?projectId=1',
-  '/forms/new-entry?statId=1',
-  '/forms/edit-entry?entryId=1',
-  '/forms/day-totals?projectId=1',
-  '/forms/edit-week?weekId=3',
-  '/forms/import-csv?projectId=1',
-];
+const TITLES_BY_ROUTE = {
+  '/': 'Projects',
+  '/settings': 'Settings',
+  '/projects/1': 'Harbour Café',
+  '/projects/1/history': 'History',
+  '/projects/1/spreadsheets': 'Spreadsheets',
+  '/weeks/1': 'Week of Dec 21',
+  '/stats/1': 'Sales',
+  '/forms/new-project': 'New project',
+  '/forms/duplicate-project?projectId=1': 'New project',
+  '/forms/edit-project?projectId=1': 'Edit project',
+  '/forms/new-entry?statId=1': 'Add to Sales',
+  '/forms/edit-entry?entryId=1': 'Edit Sales',
+  '/forms/day-totals?projectId=1': 'Day totals',
+  '/forms/edit-week?weekId=3': 'Edit week',
+  '/forms/import-csv?projectId=1': 'Import',
+};
 
 async function openTrends() {
   await openRoute('/projects/1/history');
@@ -48,16 +49,23 @@ function getTopScreen() {
 }
 
 describe.each([
-  ...ROUTES.map((route) => [route, () => openRoute(route)]),
-  ['Trends', openTrends],
-  ['New-week setup', (app) => app.resumeAt('2027-01-11T09:00:00')],
-  ['CSV mapping', openCsvMapping],
-  ['CSV preview', openCsvPreview],
-])('%s', (_name, openScreen) => {
+  ...Object.entries(TITLES_BY_ROUTE).map(([route, title]) => [
+    route,
+    title,
+    () => openRoute(route),
+  ]),
+  ['Trends', 'History', openTrends],
+  ['New-week setup', 'New week', (app) => app.resumeAt('2027-01-11T09:00:00')],
+  ['CSV mapping', 'Columns', openCsvMapping],
+  ['CSV preview', 'Preview', openCsvPreview],
+])('%s', (_name, expectedTitle, openScreen) => {
   beforeEach(async () => {
     const database = await createTestDatabase();
     seedSampleProject(database, { now: WEDNESDAY, pastWeekCount: 2, entriesPerSlot: 1, seed: 1 });
     await openScreen(await renderApp(database, WEDNESDAY));
+
+    const [header] = getTopScreen().queryAll(({ type }) => type === 'RNSScreenStackHeaderConfig');
+    expect(header.props.title).toBe(expectedTitle);
   });
 
   it('gives every control a role and a label', () => {

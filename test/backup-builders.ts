@@ -8,12 +8,12 @@ import { importBackup } from '../src/services/backup/import-backup';
 /** 2 projects, "Harbour Café" and "Night Bar", with 6 entries, exported on 5 January 2027. */
 export const VERSION_1_EXPORT = readFileSync('test/fixtures/version-1.json', 'utf8');
 
-export function parseText(text: string, now = '2027-01-05T10:00:00') {
+export function parseBackupText(text: string, now = '2027-01-05T10:00:00') {
   return parseBackup(text, { maxSchemaVersion: SCHEMA_VERSION, currencyCode: 'USD', now });
 }
 
-export function importText(database: Database, text: string, now = '2027-01-05T10:00:00') {
-  importBackup(database, parseText(text, now), 'export', now);
+export function importBackupText(database: Database, text: string, now = '2027-01-05T10:00:00') {
+  importBackup(database, parseBackupText(text, now), 'export', now);
 }
 
 export function readBackupTables(database: Database) {

@@ -1,8 +1,9 @@
 /**
  * Runs `scenario` with its first operation failing, then its second, and so on until it runs without
  * a failure. An operation is a method call on an object that the scenario wrapped with `addFault`.
+ * `scenario` resolves true if its job succeeded, which the run without a failure must.
  */
-export async function failEachOperation(scenario: (addFault) => Promise<void>) {
+export async function failEachOperation(scenario: (addFault) => Promise<boolean>) {
   for (let failingIndex = 0; ; failingIndex++) {
     let operationCount = 0;
 
@@ -15,12 +16,15 @@ export async function failEachOperation(scenario: (addFault) => Promise<void>) {
       };
     }
 
-    await scenario((target) =>
+    const isSuccessful = await scenario((target) =>
       Object.fromEntries(
         Object.entries(target).map(([name, method]) => [name, wrapMethod(method)]),
       ),
     );
     expect(operationCount).toBeGreaterThan(0);
-    if (operationCount <= failingIndex) return;
+    if (operationCount <= failingIndex) {
+      expect(isSuccessful).toBe(true);
+      return;
+    }
   }
 }

@@ -62,7 +62,7 @@ export async function renderApp(
       await act(() => emitAppState('active'));
       await flushUpdates();
     },
-    /** The app stays in the foreground until a minute after `newNow`. */
+    /** The app stays in the foreground: sets the clock to `newNow` and runs a minute of timers. */
     async waitUntil(newNow: string) {
       dependencies.clock.setNow(newNow);
       await waitMilliseconds(60_000);

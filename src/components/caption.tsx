@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { AppText } from './app-text';
 
 interface CaptionProps {
-  align?: 'center' | 'right';
+  align?: 'center';
   children: ReactNode;
 }
 

@@ -1,6 +1,5 @@
 import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BackupRetryContext } from './backup-failure-banner';
 import { HeaderButton } from './header-button';
 import { Screen } from './screen';
 
@@ -14,17 +13,15 @@ interface FormScreenProps {
 export function FormScreen({ title, onSave, children }: FormScreenProps): ReactNode {
   return (
     // The keyboard leaves no room for the backup failure banner.
-    <BackupRetryContext value={null}>
-      <Screen>
-        <Stack.Screen
-          options={{
-            title,
-            headerLeft: () => <HeaderButton label="Cancel" onPress={router.back} />,
-            headerRight: () => <HeaderButton label="Save" isPrimary onPress={onSave} />,
-          }}
-        />
-        {children}
-      </Screen>
-    </BackupRetryContext>
+    <Screen hasBackupBanner={false}>
+      <Stack.Screen
+        options={{
+          title,
+          headerLeft: () => <HeaderButton label="Cancel" onPress={router.back} />,
+          headerRight: () => <HeaderButton label="Save" isPrimary onPress={onSave} />,
+        }}
+      />
+      {children}
+    </Screen>
   );
 }

@@ -19,10 +19,12 @@ interface ScreenProps {
   footer?: ReactNode;
   /** False outside the router, where no native header covers the status bar. */
   hasHeader?: boolean;
+  hasBackupBanner?: boolean;
 }
 
 /** Handles scrolling, safe-area insets, the keyboard and app-wide notices for every screen. */
-export function Screen({ children, renderList, footer, hasHeader = true }: ScreenProps): ReactNode {
+export function Screen(props: ScreenProps): ReactNode {
+  const { children, renderList, footer, hasHeader = true, hasBackupBanner = true } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const undoAction = useUndoAction();
@@ -41,7 +43,7 @@ export function Screen({ children, renderList, footer, hasHeader = true }: Scree
         { backgroundColor: colors.background, paddingTop: hasHeader ? 0 : insets.top },
       ]}
     >
-      <BackupFailureBanner />
+      {hasBackupBanner && <BackupFailureBanner />}
       {renderList?.({ contentContainerStyle }) ?? (
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_CLEARANCE}

@@ -1,4 +1,4 @@
-import { DARK_COLORS, LIGHT_COLORS } from './theme';
+import { DARK_COLORS, DARK_STAT_COLORS, LIGHT_COLORS } from './theme';
 
 /** WCAG 2 relative luminance. */
 function calculateLuminance(hexColor) {
@@ -36,4 +36,11 @@ it.each([
   );
 
   expect(failingPairs).toEqual([]);
+});
+
+it.each([
+  ...Object.keys(DARK_STAT_COLORS).map((color) => [color, LIGHT_COLORS.surface]),
+  ...Object.values(DARK_STAT_COLORS).map((color) => [color, DARK_COLORS.surface]),
+])('gives axis labels in the stat color %s a contrast of 4.5 on %s', (color, background) => {
+  expect(calculateContrast(color, background)).toBeGreaterThan(4.5);
 });

@@ -59,7 +59,7 @@ export const DARK_COLORS: Colors = {
   inverseAccent: '#1D4ED8',
 };
 
-const DARK_STAT_COLORS: Record<StatColor, string> = {
+export const DARK_STAT_COLORS: Record<StatColor, string> = {
   [STAT_COLORS[0]]: '#66ADFF',
   [STAT_COLORS[1]]: '#FF9A5C',
   [STAT_COLORS[2]]: '#43CFAE',

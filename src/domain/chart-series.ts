@@ -23,21 +23,18 @@ const MIN_DOMAIN_CENTS = 1_00;
  */
 export function listCumulativePoints(input: CumulativeInput): ChartPoint[] {
   const { week, slotTotals, currentPoint, latestEntryAt } = input;
-  const endPoint =
-    latestEntryAt !== null && latestEntryAt > currentPoint.at
-      ? { at: latestEntryAt, totalCents: sumSlotTotals(slotTotals) }
-      : currentPoint;
   const slotEndPoints = slotTotals.map((slot, index) => ({
     at: slot.endsAt,
     totalCents: sumSlotTotals(slotTotals.slice(0, index + 1)),
   }));
 
-  return [
-    { at: week.startsAt, totalCents: 0 },
-    ...slotEndPoints,
-    ...new Set([currentPoint, endPoint]),
-  ]
-    .filter(({ at }) => week.startsAt <= at && at <= week.endsAt && at <= endPoint.at)
+  const points = [{ at: week.startsAt, totalCents: 0 }, ...slotEndPoints, currentPoint];
+  const hasLaterEntries = latestEntryAt !== null && latestEntryAt > currentPoint.at;
+  const lineEndsAt = hasLaterEntries ? latestEntryAt : currentPoint.at;
+  if (hasLaterEntries) points.push({ at: lineEndsAt, totalCents: sumSlotTotals(slotTotals) });
+
+  return points
+    .filter(({ at }) => week.startsAt <= at && at <= week.endsAt && at <= lineEndsAt)
     .sort((first, second) => compareDateTimes(first.at, second.at));
 }
 

@@ -10,8 +10,8 @@ export function calculateDefaultQuota(
   decimals: number,
 ): number | null {
   if (isFullWeek(week)) return fullWeekQuotaCents;
-  const { ownCount, fullWeekCount } = countWorkingWeekdays(week);
-  return scaleQuota(fullWeekQuotaCents, ownCount, fullWeekCount, decimals);
+  const { workingSlotCount, fullWeekSlotCount } = countWorkingWeekdays(week);
+  return scaleQuota(fullWeekQuotaCents, workingSlotCount, fullWeekSlotCount, decimals);
 }
 
 /** The inverse of `calculateDefaultQuota`, for the quota of a transition week. */
@@ -20,8 +20,8 @@ export function calculateFullWeekQuota(
   week: WeekSchedule,
   decimals: number,
 ): number | null {
-  const { ownCount, fullWeekCount } = countWorkingWeekdays(week);
-  return scaleQuota(quotaCents, fullWeekCount, ownCount, decimals);
+  const { workingSlotCount, fullWeekSlotCount } = countWorkingWeekdays(week);
+  return scaleQuota(quotaCents, fullWeekSlotCount, workingSlotCount, decimals);
 }
 
 /** Turns a full week's total into a valid quota for `week`, or returns null if it cannot be one. */
@@ -34,21 +34,25 @@ export function suggestQuota(
   return calculateDefaultQuota(divideCents(totalCents, 1, decimals, 'nearest'), week, decimals);
 }
 
-function countWorkingWeekdays(week: WeekSchedule): { ownCount: number; fullWeekCount: number } {
+function countWorkingWeekdays(week: WeekSchedule): {
+  workingSlotCount: number;
+  fullWeekSlotCount: number;
+} {
   return {
-    ownCount: listSlots(week).filter((slot) => !week.weekendDays.includes(slot.weekday)).length,
-    fullWeekCount: DAYS_PER_WEEK - week.weekendDays.length,
+    workingSlotCount: listSlots(week).filter((slot) => !week.weekendDays.includes(slot.weekday))
+      .length,
+    fullWeekSlotCount: DAYS_PER_WEEK - week.weekendDays.length,
   };
 }
 
 /** A count of zero stands for a transition week of only weekend days, which has no quota. */
 function scaleQuota(
   quotaCents: number | null,
-  newDayCount: number,
-  oldDayCount: number,
+  newSlotCount: number,
+  oldSlotCount: number,
   decimals: number,
 ): number | null {
-  if (quotaCents === null || newDayCount === 0 || oldDayCount === 0) return null;
-  const scaledCents = divideCents(quotaCents * newDayCount, oldDayCount, decimals, 'nearest');
+  if (quotaCents === null || newSlotCount === 0 || oldSlotCount === 0) return null;
+  const scaledCents = divideCents(quotaCents * newSlotCount, oldSlotCount, decimals, 'nearest');
   return Math.min(scaledCents, MAX_AMOUNT_CENTS);
 }

@@ -22,10 +22,12 @@ export const localDateTimeSchema = z.iso.datetime({ local: true, precision: 0 })
 export const weekdaySchema = z.int().min(0).max(6);
 export const hourSchema = z.int().min(0).max(23);
 
+export const WORKING_DAY_MESSAGE = 'Keep at least one working day';
+
 export const weekendDaysSchema = z
   .array(weekdaySchema)
   .overwrite((weekdays) => [...new Set(weekdays)].sort((first, second) => first - second))
-  .refine((weekdays) => weekdays.length < DAYS_PER_WEEK, 'Keep at least one working day');
+  .refine((weekdays) => weekdays.length < DAYS_PER_WEEK, WORKING_DAY_MESSAGE);
 
 export const currencyCodeSchema = z
   .string()

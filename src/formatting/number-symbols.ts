@@ -1,4 +1,4 @@
-import { memoizeByArguments } from '../domain/memoize-by-arguments';
+import { memoizeByKey } from '../domain/memoize-by-key';
 import { getNumberFormat } from './intl-cache';
 
 export interface NumberSymbols {
@@ -9,7 +9,7 @@ export interface NumberSymbols {
 }
 
 /** Reads the symbols from formatted samples, since Hermes on iOS has no `formatToParts`. */
-export const getNumberSymbols = memoizeByArguments((languageTag: string): NumberSymbols => {
+export const getNumberSymbols = memoizeByKey((languageTag: string): NumberSymbols => {
   const numberFormat = getNumberFormat(languageTag, {});
   const digits = Array.from({ length: 10 }, (_, digit) => numberFormat.format(digit));
   const marks = Array.from(numberFormat.format(1_000_000.5)).filter(

@@ -6,7 +6,7 @@ import {
   importBackup,
   type BackupSource,
 } from '../services/backup/import-backup';
-import { useBackupSources, type BackupSources } from './use-backup-sources';
+import { useBackupImportActions, type BackupImportActions } from './use-backup-import-actions';
 import { useDatabase } from './use-database';
 import { useDependencies } from './use-dependencies';
 import { useLocale } from './use-locale';
@@ -15,7 +15,7 @@ import { useShowMessage } from './use-show-message';
 import { useSetUndoAction } from './use-undo';
 
 /** Returns the actions that replace all data, after a confirmation and a recovery backup. */
-export function useBackupImport(): BackupSources {
+export function useBackupImport(): BackupImportActions {
   const database = useDatabase();
   const { clock, dialogs } = useDependencies();
   const locale = useLocale();
@@ -45,5 +45,5 @@ export function useBackupImport(): BackupSources {
     void showMessage('Your data is restored', `This phone now has ${incomingText}.`);
   }
 
-  return useBackupSources(replaceData);
+  return useBackupImportActions(replaceData);
 }

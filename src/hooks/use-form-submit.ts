@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useDiscardGuard } from './use-discard-guard';
-import { useSetUndoAction } from './use-undo';
+import { useClearUndoOnMount } from './use-undo';
 
 /**
  * Returns the Save handler of a modal form: it validates, awaits `save` once however often it is
@@ -17,10 +17,7 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
   const { isDirty } = useFormState({ control: form.control });
   const disableDiscardGuard = useDiscardGuard(isDirty);
   const isSavingRef = useRef(false);
-
-  // An Undo would change the data that the form was filled from.
-  const setUndoAction = useSetUndoAction();
-  useEffect(() => setUndoAction(null), [setUndoAction]);
+  useClearUndoOnMount();
 
   function handleSaved(result: Result): void {
     disableDiscardGuard();
@@ -31,7 +28,7 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
     if (isSavingRef.current) return;
     isSavingRef.current = true;
     save(output).then(handleSaved, () => {
-      // The mutation has already shown the error.
+      // The owner cancelled, or the mutation has already shown its error.
       isSavingRef.current = false;
     });
   }

@@ -10,11 +10,11 @@ const MAX_TRAVEL_DAYS = 2;
 
 /** Gives every project a week that contains `now`. Reads rely on it, since they never write. */
 export function createMissingWeeks(database: Database, now: LocalDateTime): void {
-  runTransaction(database, () => ensureCurrentWeeks(database, now));
+  runTransaction(database, () => createMissingWeeksInTransaction(database, now));
 }
 
 /** The body of `createMissingWeeks`, for callers that are already in a transaction. */
-export function ensureCurrentWeeks(database: Database, now: LocalDateTime): void {
+export function createMissingWeeksInTransaction(database: Database, now: LocalDateTime): void {
   for (const project of listProjects(database)) {
     ensureWeekAt(database, project, now);
     resetSetupAfter(database, project.id, addDays(now, MAX_TRAVEL_DAYS));

@@ -25,7 +25,7 @@ export interface EntryFormData {
 }
 
 /** Where an entry with a given time would count. */
-export interface EntryTarget {
+export interface EntryPreview {
   weekRange: TimeRange;
   slot: Slot;
   /** The stat's total in that week, without the entry that is being edited. */
@@ -60,12 +60,12 @@ export function loadEditEntryForm(
 }
 
 /** Also answers for a time before the first week, whose week is only created on save. */
-export function findEntryTarget(
+export function loadEntryPreview(
   database: Database,
   stat: Stat,
   at: LocalDateTime,
   editedEntry: Entry | undefined,
-): EntryTarget | undefined {
+): EntryPreview | undefined {
   const week = findWeekAt(database, stat.projectId, at);
   const weekRange = week ?? findEarlierWeekRange(database, stat.projectId, at);
   const slot = weekRange && findSlot(listSlots({ weekendDays: [], ...weekRange }), at);

@@ -22,7 +22,7 @@ export interface SlotEntries {
 export interface StatDetail extends WeekContext {
   report: StatReport;
   /** The started slots and any later ones with entries, newest first. */
-  days: SlotEntries[];
+  entriesBySlot: SlotEntries[];
   outlook: Outlook;
 }
 
@@ -38,10 +38,10 @@ export function loadStatDetail(
   const context = loadWeekContext(database, week, now);
   const report = loadStatReport(database, context, stat, now);
   const weekEntries = listEntries(database, week.id, statId);
-  const days = report.slotTotals
+  const entriesBySlot = report.slotTotals
     .map((slot) => ({ slot, entries: weekEntries.filter((entry) => isInRange(entry.at, slot)) }))
     .filter(({ slot, entries }) => slot.startsAt <= now || entries.length > 0)
     .reverse();
 
-  return { ...context, report, days, outlook: loadOutlook(database, week, report, now) };
+  return { ...context, report, entriesBySlot, outlook: loadOutlook(database, week, report, now) };
 }

@@ -1,26 +1,17 @@
 import type { Database } from '../database/database';
 import { listEntries } from '../database/entries';
-import { findWeek } from '../database/weeks';
 import type { Entry } from '../domain/entry';
 import type { LocalDateTime } from '../domain/local-date-time';
 import { getDefaultEntryTime } from '../domain/slot';
-import type { StatResult, WeekSummary } from '../domain/week-summary';
+import type { Stat } from '../domain/stat';
+import type { WeekSummary } from '../domain/week-summary';
 import { loadWeekReport, type WeekReport } from './load-week-report';
-import { loadWeekSummaries } from './load-week-summaries';
+import { loadWeekSummary } from './load-week-summaries';
 
 export interface WeekDetail extends WeekReport {
   summary: WeekSummary;
   defaultEntryAt: LocalDateTime;
-  statEntries: { result: StatResult; entries: Entry[] }[];
-}
-
-export function loadWeekSummary(
-  database: Database,
-  weekId: number,
-  now: LocalDateTime,
-): WeekSummary | null {
-  const week = findWeek(database, weekId);
-  return loadWeekSummaries(database, week ? [week] : [], now)[0] ?? null;
+  statEntries: { stat: Stat; entries: Entry[] }[];
 }
 
 export function loadWeekDetail(
@@ -32,9 +23,9 @@ export function loadWeekDetail(
   if (!summary) return null;
 
   const stats = summary.statResults.map((result) => result.stat);
-  const statEntries = summary.statResults.map((result) => ({
-    result,
-    entries: listEntries(database, weekId, result.stat.id),
+  const statEntries = stats.map((stat) => ({
+    stat,
+    entries: listEntries(database, weekId, stat.id),
   }));
   return {
     ...loadWeekReport(database, summary.week, stats, now),

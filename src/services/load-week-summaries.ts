@@ -2,6 +2,7 @@ import type { Database } from '../database/database';
 import { listWeekTotals } from '../database/entry-totals';
 import { listWeekQuotas } from '../database/quotas';
 import { listStats } from '../database/stats';
+import { findWeek } from '../database/weeks';
 import type { LocalDateTime } from '../domain/local-date-time';
 import type { Week } from '../domain/week';
 import { summarizeWeeks, type WeekSummary } from '../domain/week-summary';
@@ -20,4 +21,13 @@ export function loadWeekSummaries(
   const totals = listWeekTotals(database, weekIds);
   const quotas = listWeekQuotas(database, weekIds);
   return summarizeWeeks({ weeks, stats, totals, quotas }, now);
+}
+
+export function loadWeekSummary(
+  database: Database,
+  weekId: number,
+  now: LocalDateTime,
+): WeekSummary | null {
+  const week = findWeek(database, weekId);
+  return loadWeekSummaries(database, week ? [week] : [], now)[0] ?? null;
 }

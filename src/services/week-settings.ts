@@ -32,7 +32,7 @@ export function applyWeekSettings(
   }
 
   if (isSameWeekStart(project, settings)) return;
-  deleteLaterWeeks(database, getLastRetainedWeek(database, currentWeek));
+  deleteLaterWeeks(database, getNewestRetainedWeek(database, currentWeek));
   if (findTransitionStart(database, currentWeek) === null) {
     updateWeekRange(database, currentWeek.id, calculateWeekRange(settings, now));
   }
@@ -43,13 +43,13 @@ export function applyWeekSettings(
  * project with one week and no entries, which takes the new start at once.
  */
 export function findTransitionStart(database: Database, currentWeek: Week): LocalDateTime | null {
-  const lastWeek = getLastRetainedWeek(database, currentWeek);
+  const newestWeek = getNewestRetainedWeek(database, currentWeek);
   const hasHistory =
-    hasWeekEntries(database, lastWeek.id) || findPreviousWeek(database, lastWeek) !== undefined;
-  return hasHistory ? lastWeek.endsAt : null;
+    hasWeekEntries(database, newestWeek.id) || findPreviousWeek(database, newestWeek) !== undefined;
+  return hasHistory ? newestWeek.endsAt : null;
 }
 
 /** A wrong phone date can leave future weeks. Those up to the last one with entries are kept. */
-function getLastRetainedWeek(database: Database, currentWeek: Week): Week {
+function getNewestRetainedWeek(database: Database, currentWeek: Week): Week {
   return listLaterWeeksWithEntries(database, currentWeek)[0] ?? currentWeek;
 }

@@ -107,7 +107,7 @@ describe('8. Independent scales', () => {
 });
 
 it('12. Money decimals: totals 0.10 and 0.20 as exactly 0.30', async () => {
-  seedProject(database, { stats: [{ kind: 'money', decimals: 2 }] });
+  const { statId } = seedProject(database, { stats: [{ kind: 'money', decimals: 2 }] });
   await renderDashboard(database, MONDAY);
 
   for (const amount of ['0.10', '0.20']) {
@@ -117,4 +117,5 @@ it('12. Money decimals: totals 0.10 and 0.20 as exactly 0.30', async () => {
   }
 
   expect(screen.getByText('$0.30')).toBeVisible();
+  expect(loadStatDetail(database, statId, MONDAY).report.totalCents).toBe(30);
 });

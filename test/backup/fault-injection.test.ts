@@ -14,8 +14,8 @@ import { serializeBackup } from '../../src/services/backup/serialize-backup';
 import {
   buildStoredBackups,
   editExport,
-  importText,
-  parseText,
+  importBackupText,
+  parseBackupText,
   readBackupTables,
   VERSION_1_EXPORT,
 } from '../backup-builders';
@@ -42,7 +42,7 @@ async function createPhoneState() {
 function expectReadableBackups(backupStore, isJobComplete) {
   const fileNames = listAllBackupFiles(backupStore).map((file) => file.fileName);
   for (const text of new Set(fileNames.map(backupStore.readText))) {
-    expect(() => parseText(text)).not.toThrow();
+    expect(() => parseBackupText(text)).not.toThrow();
   }
   const missingFileNames = Object.keys(OLD_FILES).filter((name) => !fileNames.includes(name));
   expect(missingFileNames.length).toBeLessThanOrEqual(isJobComplete ? 1 : 0);
@@ -55,7 +55,9 @@ it('loses nothing whichever operation of the automatic backup fails', async () =
     await Promise.allSettled([runAutomaticBackup(addFault(database), addFault(backupStore), NOW)]);
 
     expect(readBackupTables(database)).toEqual(oldTables);
-    expectReadableBackups(backupStore, !shouldRunAutomaticBackup(database, NOW));
+    const isBackedUp = !shouldRunAutomaticBackup(database, NOW);
+    expectReadableBackups(backupStore, isBackedUp);
+    return isBackedUp;
   });
 });
 
@@ -85,7 +87,7 @@ it.each([
   'has the data that it reports whichever operation of %s fails',
   async (_name, source, readBackup) => {
     const newDatabase = await createTestDatabase();
-    importText(newDatabase, VERSION_1_EXPORT, NOW.local);
+    importBackupText(newDatabase, VERSION_1_EXPORT, NOW.local);
     const newTables = readBackupTables(newDatabase);
 
     await failEachOperation(async (addFault) => {
@@ -97,6 +99,7 @@ it.each([
 
       expect(readBackupTables(database)).toEqual(isReplaced ? newTables : oldTables);
       expectReadableBackups(backupStore, isReplaced);
+      return isReplaced;
     });
   },
 );
@@ -108,7 +111,7 @@ it('keeps the old data when an import meets a real SQLITE_FULL', async () => {
   });
   database.execute('PRAGMA max_page_count = 1');
 
-  expect(() => importText(database, text)).toThrow('database or disk is full');
+  expect(() => importBackupText(database, text)).toThrow('database or disk is full');
   expect(readBackupTables(database)).toEqual(oldTables);
 });
 
@@ -144,9 +147,10 @@ it.each([
         migrateDatabase(addFault(database));
       } catch {
         expect(dumpDatabase(database)).toEqual(oldContent);
-        return;
+        return false;
       }
       expect(dumpDatabase(database).version).not.toEqual(oldContent.version);
+      return true;
     });
   },
 );

@@ -1,9 +1,9 @@
-// The fixtures are files as released versions wrote them. Never regenerate one.
+// Each fixture is a file as its schema version wrote it. Never regenerate one.
 import { readFileSync } from 'node:fs';
 import { createSqlJsDatabase, openSqlJsConnection } from '../../dev/sql-js-database';
 import { connectDatabase } from '../../src/services/connect-database';
 import { loadDashboard } from '../../src/services/load-dashboard';
-import { importText, readBackupTables, VERSION_1_EXPORT } from '../backup-builders';
+import { importBackupText, readBackupTables, VERSION_1_EXPORT } from '../backup-builders';
 import { createTestDatabase } from '../builders';
 
 async function openVersion1Database() {
@@ -13,7 +13,7 @@ async function openVersion1Database() {
 
 async function importVersion1Export() {
   const database = await createTestDatabase();
-  importText(database, VERSION_1_EXPORT);
+  importBackupText(database, VERSION_1_EXPORT);
   return database;
 }
 

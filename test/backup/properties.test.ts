@@ -3,7 +3,12 @@ import { RefusalError } from '../../src/domain/refusal-error';
 import { serializeBackup } from '../../src/services/backup/serialize-backup';
 import { createMissingWeeks } from '../../src/services/create-missing-weeks';
 import { loadDashboard } from '../../src/services/load-dashboard';
-import { editExport, importText, readBackupTables, VERSION_1_EXPORT } from '../backup-builders';
+import {
+  editExport,
+  importBackupText,
+  readBackupTables,
+  VERSION_1_EXPORT,
+} from '../backup-builders';
 import { buildTimestamp, createTestDatabase, seedEntry, seedProject } from '../builders';
 import {
   applyOperation,
@@ -29,7 +34,7 @@ it('keeps any reachable state through export and import', async () => {
       for (const operation of operations) applyOperation(simulation, operation);
       createMissingWeeks(source, TUESDAY);
 
-      importText(target, serializeBackup(source, buildTimestamp(TUESDAY)), TUESDAY);
+      importBackupText(target, serializeBackup(source, buildTimestamp(TUESDAY)), TUESDAY);
 
       expect(dumpTables(target)).toEqual(dumpTables(source));
     }),
@@ -75,7 +80,7 @@ it.each([
     fc.property(textArbitrary, (text) => {
       const oldTables = dumpTables(database);
       try {
-        importText(database, text, TUESDAY);
+        importBackupText(database, text, TUESDAY);
       } catch (error) {
         expect(error).toBeInstanceOf(RefusalError);
         expect(dumpTables(database)).toEqual(oldTables);

@@ -1,1 +1,1 @@
-export { DuplicateProjectScreen as default } from '../../features/project-editor/new-project-screen';
+export { DuplicateProjectScreen as default } from '../../features/project-editor/duplicate-project-screen';

@@ -1,5 +1,5 @@
 import { formatFileTime, parseFileTime } from '../file-name';
-import type { LocalDateTime } from '../local-date-time';
+import { compareDateTimes, type LocalDateTime } from '../local-date-time';
 
 export type BackupKind = 'automatic' | 'recovery';
 
@@ -49,5 +49,5 @@ export function createBackupFileName(
 
 export function compareNewestFirst(first: BackupFile, second: BackupFile): number {
   if (first.createdAt === second.createdAt) return second.sequenceNumber - first.sequenceNumber;
-  return first.createdAt < second.createdAt ? 1 : -1;
+  return compareDateTimes(second.createdAt, first.createdAt);
 }

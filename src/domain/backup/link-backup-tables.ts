@@ -1,5 +1,5 @@
 import { parseDecimal } from '../amount';
-import { getDatePart, isInRange, type LocalDateTime } from '../local-date-time';
+import { compareDateTimes, getDatePart, isInRange, type LocalDateTime } from '../local-date-time';
 import type { Project } from '../project';
 import { MAX_ACTIVE_STAT_COUNT, type Stat } from '../stat';
 import type { Week } from '../week';
@@ -55,7 +55,7 @@ function groupRowsByProject({ projects, stats, weeks }: BackupTables): Map<numbe
 }
 
 function compareOldestFirst(first: Week, second: Week): number {
-  return first.startsAt < second.startsAt ? -1 : 1;
+  return compareDateTimes(first.startsAt, second.startsAt);
 }
 
 function validateStatCount({ name, stats }: ProjectRows): void {

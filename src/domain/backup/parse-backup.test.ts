@@ -1,8 +1,8 @@
-import { editExport, parseText, VERSION_1_EXPORT } from '../../../test/backup-builders';
+import { editExport, parseBackupText, VERSION_1_EXPORT } from '../../../test/backup-builders';
 
 /** Parses the fixture with `changes` applied to the first row of `table`. */
 function parseWithFirstRow(table, changes) {
-  return parseText(editExport((file) => Object.assign(file[table][0], changes)));
+  return parseBackupText(editExport((file) => Object.assign(file[table][0], changes)));
 }
 
 function repeatRow(row, rowCount) {
@@ -35,7 +35,7 @@ it.each([
 });
 
 it('drops unknown fields', () => {
-  expect(parseWithFirstRow('entries', { tag: 'x' })).toEqual(parseText(VERSION_1_EXPORT));
+  expect(parseWithFirstRow('entries', { tag: 'x' })).toEqual(parseBackupText(VERSION_1_EXPORT));
 });
 
 it.each([
@@ -78,19 +78,21 @@ it.each([
   ['{"schemaVersion":"1"}', 'The file has an invalid “schemaVersion”: "1".'],
   ['{"schemaVersion":99}', 'Update the app, then try again.'],
 ])('refuses the text %j', (text, expectedCause) => {
-  expect(() => parseText(text)).toThrow(expectedCause);
+  expect(() => parseBackupText(text)).toThrow(expectedCause);
 });
 
 it('refuses 5 active stats', () => {
   const text = editExport((file) => file.stats.push(...repeatRow(file.stats[0], 3)));
 
-  expect(() => parseText(text)).toThrow('Harbour Café has more than 4 stats.');
+  expect(() => parseBackupText(text)).toThrow('Harbour Café has more than 4 stats.');
 });
 
 it('refuses a gap of hours between weeks', () => {
   const text = editExport((file) => (file.weeks[1].startsAt = '2027-01-04T06:00:00'));
 
-  expect(() => parseText(text)).toThrow('does not start at the hour when the week before ends');
+  expect(() => parseBackupText(text)).toThrow(
+    'does not start at the hour when the week before ends',
+  );
 });
 
 it('refuses amounts whose absolute sum could overflow', () => {
@@ -98,7 +100,9 @@ it('refuses amounts whose absolute sum could overflow', () => {
     file.entries = repeatRow({ ...file.entries[0], amount: '-1000000000.00' }, 10_001);
   });
 
-  expect(() => parseText(text)).toThrow('The amounts of Sales add up to more than 10 trillion.');
+  expect(() => parseBackupText(text)).toThrow(
+    'The amounts of Sales add up to more than 10 trillion.',
+  );
 });
 
 it('refuses a file that lacks more than 50,000 weeks', () => {
@@ -109,5 +113,5 @@ it('refuses a file that lacks more than 50,000 weeks', () => {
     );
   });
 
-  expect(() => parseText(text, '2099-01-01T00:00:00')).toThrow('Too many weeks are missing');
+  expect(() => parseBackupText(text, '2099-01-01T00:00:00')).toThrow('Too many weeks are missing');
 });

@@ -9,7 +9,12 @@ import type { DecimalMark } from './parse-amount-cell';
 export type CsvLayout = 'daily-totals' | 'weekly-totals' | 'entries';
 
 /** Column names that the export writes and the import recognizes. */
-export const COLUMN_NAMES = { date: 'Date', stat: 'Stat', amount: 'Amount' };
+export const COLUMN_NAMES = {
+  date: 'Date',
+  weekStart: 'Week start',
+  stat: 'Stat',
+  amount: 'Amount',
+};
 
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -16,7 +16,7 @@ export function parseCsvTable(text: string): CsvTable {
 
   // Papa Parse accepts only one kind of line ending per file.
   const unixText = text.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
-  const { delimiter, rowIndex } = findLayout(unixText.slice(0, MAX_SAMPLE_LENGTH));
+  const { delimiter, rowIndex } = findDelimiterAndHeader(unixText.slice(0, MAX_SAMPLE_LENGTH));
   const { data: rows, errors } = parseRows(unixText, delimiter);
 
   // An unpaired quotation mark swallows the rows after it, so none of them can be trusted.
@@ -41,7 +41,7 @@ export function parseCsvTable(text: string): CsvTable {
 }
 
 /** Papa Parse's own guess follows the cell counts, which titles and decimal commas distort. */
-function findLayout(sampleText: string): Header & { delimiter: string } {
+function findDelimiterAndHeader(sampleText: string): Header & { delimiter: string } {
   const samples = DELIMITERS.map((delimiter) => parseRows(sampleText, delimiter, SAMPLE_ROW_COUNT));
   const [layout] = samples
     .flatMap(({ data, meta }) => {

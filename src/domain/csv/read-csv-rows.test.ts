@@ -13,7 +13,7 @@ const CALENDAR = {
 
 function readText(text, mappingChanges) {
   const reading = readCsvRows(buildCsvRequest(text, mappingChanges), CALENDAR);
-  const totals = [...reading.statTotals[0].centsByDay].map(([day, cents]) => [
+  const totals = [...reading.statDayTotals[0].centsByDay].map(([day, cents]) => [
     getDatePart(fromEpochDay(day)),
     cents,
   ]);

@@ -3,7 +3,6 @@ import { SUPPORTED_RANGE, type LocalDateTime } from '../local-date-time';
 import { isBlank } from './cell-text';
 import { hasWeekEndingDates, type CsvMapping } from './csv-mapping';
 import { getColumnName, type CsvTable } from './csv-table';
-import { validateDayTotals, type StatDayTotals } from './day-totals';
 import type { CsvFormats } from './detect-formats';
 import {
   createExtraCellCheck,
@@ -15,6 +14,7 @@ import {
 import { createRowTimeReader, type RowTime, type SkipReason } from './row-time';
 import type { SlotCalendar } from './slot-calendar';
 import { createStatAccumulator, type StatAccumulator } from './stat-accumulator';
+import { validateDayTotals, type StatDayTotals } from './stat-day-totals';
 
 export interface CsvRequest {
   table: CsvTable;
@@ -24,7 +24,7 @@ export interface CsvRequest {
   timeZone: string;
 }
 
-interface SampleRow {
+interface PreviewRow {
   rowNumber: number;
   at: LocalDateTime;
   hasTime: boolean;
@@ -38,9 +38,9 @@ export interface SkippedRow {
 }
 
 export interface CsvReading {
-  statTotals: StatDayTotals[];
+  statDayTotals: StatDayTotals[];
   /** The first rows that have an amount. */
-  sampleRows: SampleRow[];
+  previewRows: PreviewRow[];
   /** Includes rows of which only a cell is left out. */
   skippedRows: SkippedRow[];
   usedRowCount: number;
@@ -58,7 +58,7 @@ interface DatedRow {
   slotDay: EpochDay;
 }
 
-const MAX_SAMPLE_ROW_COUNT = 3;
+const MAX_PREVIEW_ROW_COUNT = 3;
 const FIRST_DAY = toEpochDay(SUPPORTED_RANGE.startsAt);
 const OTHER_TABLE_REASON = 'Belongs to a second table with other columns';
 const EXTRA_CELL_REASON =
@@ -105,7 +105,7 @@ export function readCsvRows(request: CsvRequest, calendar: SlotCalendar): CsvRea
     const reason = readRow(cells, rowNumber);
     if (reason !== null && !cells.every(isBlank)) reading.skippedRows.push({ rowNumber, reason });
   });
-  validateDayTotals(reading.statTotals);
+  validateDayTotals(reading.statDayTotals);
   return reading;
 }
 
@@ -121,8 +121,8 @@ function createAccumulators({ table, mapping, formats }: CsvRequest): StatAccumu
 
 function createReading(table: CsvTable, accumulators: StatAccumulator[]): CsvReading {
   return {
-    statTotals: accumulators.map(({ statId, centsByDay }) => ({ statId, centsByDay })),
-    sampleRows: [],
+    statDayTotals: accumulators.map(({ statId, centsByDay }) => ({ statId, centsByDay })),
+    previewRows: [],
     skippedRows: table.titleRows.flatMap((cells, index) =>
       cells.every(isBlank) ? [] : [{ rowNumber: index + 1, reason: 'Is above the column names' }],
     ),
@@ -150,7 +150,8 @@ function addRow(
   accumulators: StatAccumulator[],
   row: DatedRow,
 ): SkipReason | null {
-  const sampleRow = reading.sampleRows.length < MAX_SAMPLE_ROW_COUNT ? createSampleRow(row) : null;
+  const previewRow =
+    reading.previewRows.length < MAX_PREVIEW_ROW_COUNT ? createPreviewRow(row) : null;
   const reasons: SkipReason[] = [];
   let isUsed = false;
 
@@ -161,17 +162,17 @@ function addRow(
     } else if (result) {
       isUsed = true;
       if (result.isRounded) reading.roundedCellCount++;
-      sampleRow?.centsByStatId.set(accumulator.statId, result.cents);
+      previewRow?.centsByStatId.set(accumulator.statId, result.cents);
     }
   }
 
   if (isUsed) reading.usedRowCount++;
   else if (reasons.length === 0) reading.unusedRowCount++;
-  if (isUsed && sampleRow) reading.sampleRows.push(sampleRow);
+  if (isUsed && previewRow) reading.previewRows.push(previewRow);
   return reasons.length === 0 ? null : reasons.join('. ');
 }
 
-function createSampleRow({ rowNumber, time }: DatedRow): SampleRow {
+function createPreviewRow({ rowNumber, time }: DatedRow): PreviewRow {
   return {
     rowNumber,
     at: fromEpochSeconds(time.epochDay * SECONDS_PER_DAY + (time.secondsOfDay ?? 0)),

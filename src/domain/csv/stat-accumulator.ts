@@ -3,9 +3,9 @@ import type { EpochDay } from '../epoch-time';
 import { memoizeByKey } from '../memoize-by-key';
 import { normalizeText, quoteCell } from './cell-text';
 import type { RowFilter, StatSource } from './csv-mapping';
-import type { StatDayTotals } from './day-totals';
 import { isBlankAmount, parseAmountCell, type DecimalMark } from './parse-amount-cell';
 import type { SkipReason } from './row-time';
+import type { StatDayTotals } from './stat-day-totals';
 
 /** What a row adds to a stat. Null if its cell is blank or the filter excludes it. */
 type CellResult = { cents: number; isRounded: boolean } | SkipReason | null;
@@ -55,13 +55,13 @@ function createAmountReader(columnName: string, decimalMark: DecimalMark): CellR
 
 /** Counts within each slot, since many tills restart their receipt numbers every day. */
 function createDistinctCounter(): CellReader {
-  const getSeenValues = memoizeByKey<EpochDay, Set<string>>(() => new Set());
+  const seenValuesByDay = new Map<EpochDay, Set<string>>();
   return (cell, slotDay) => {
     const value = normalizeText(cell);
     if (value === '') return null;
-    const seenValues = getSeenValues(slotDay);
+    const seenValues = seenValuesByDay.get(slotDay) ?? new Set();
     const cents = seenValues.has(value) ? 0 : 1_00;
-    seenValues.add(value);
+    seenValuesByDay.set(slotDay, seenValues.add(value));
     return { cents, isRounded: false };
   };
 }

@@ -2,21 +2,21 @@ import { SALES_STAT } from '../../../test/csv';
 import { parseCsvTable } from './parse-csv-table';
 import { suggestMapping } from './suggest-mapping';
 
-function suggestFor(text) {
+function suggestSalesMapping(text) {
   return suggestMapping(parseCsvTable(text), [SALES_STAT]);
 }
 
 it.each(['SALES ', 'Sales (€)', 'Sales [EUR]', 'Total sales'])(
   'preselects %j for Sales',
   (name) => {
-    expect(suggestFor(`Date,${name}\n2026-12-01,5`).sources).toEqual([
+    expect(suggestSalesMapping(`Date,${name}\n2026-12-01,5`).sources).toEqual([
       { statId: 1, operation: 'sum', columnIndex: 1, filter: null },
     ]);
   },
 );
 
 it.each(['Sales Tax', 'Sales quota', 'Sales (%)'])('does not preselect %j for Sales', (name) => {
-  expect(suggestFor(`Date,${name}\n2026-12-01,5`).sources).toEqual([]);
+  expect(suggestSalesMapping(`Date,${name}\n2026-12-01,5`).sources).toEqual([]);
 });
 
 it.each([
@@ -24,9 +24,9 @@ it.each([
   ['has the most dates', 'Paid at,Created at\n2026-12-01,2026-12-01\n,2026-12-01'],
   ['cannot hold amounts', 'Sales,When\n45000,2026-12-01'],
 ])('preselects the date column that %s', (_description, text) => {
-  expect(suggestFor(text).dateColumnIndex).toBe(1);
+  expect(suggestSalesMapping(text).dateColumnIndex).toBe(1);
 });
 
 it('preselects a time column but not a duration', () => {
-  expect(suggestFor('Date,Hours,Time\n2026-12-01,7:30,14:00').timeColumnIndex).toBe(2);
+  expect(suggestSalesMapping('Date,Hours,Time\n2026-12-01,7:30,14:00').timeColumnIndex).toBe(2);
 });

@@ -1,7 +1,7 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useIdParameter } from '../../hooks/use-id-parameter';
-import { useSetUndoAction } from '../../hooks/use-undo';
+import { useClearUndoOnMount } from '../../hooks/use-undo';
 import { loadProjectStats } from '../../services/csv/load-project-stats';
 import type { CsvFile } from '../../services/csv/pick-csv-file';
 import { FileImport } from './file-import';
@@ -13,10 +13,7 @@ export function CsvImportScreen(): ReactNode {
     loadProjectStats(database, projectId),
   );
   const [file, setFile] = useState<CsvFile | null>(null);
-
-  // An Undo would change the entries that the preview compares and the import replaces.
-  const setUndoAction = useSetUndoAction();
-  useEffect(() => setUndoAction(null), [setUndoAction]);
+  useClearUndoOnMount();
 
   if (!data) return null;
   return file ? <FileImport {...data} file={file} /> : <PickStep onPick={setFile} />;

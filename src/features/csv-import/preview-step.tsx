@@ -11,8 +11,8 @@ import type { OverlapChoice } from '../../services/csv/import-csv';
 import type { CsvPreview } from '../../services/csv/load-csv-preview';
 import { ImportStep } from './import-step';
 import { OverlapSection } from './overlap-section';
+import { PreviewRowsSection } from './preview-rows-section';
 import { PreviewSummary } from './preview-summary';
-import { SampleRowsSection } from './sample-rows-section';
 import { TotalsRowsCard } from './totals-rows-card';
 
 interface PreviewStepProps {
@@ -44,7 +44,7 @@ export function PreviewStep(props: PreviewStepProps): ReactNode {
         shouldSkip={shouldSkipTotalsRows}
         onChange={onSkipTotalsRowsChange}
       />
-      <SampleRowsSection project={project} preview={preview} />
+      <PreviewRowsSection project={project} preview={preview} />
       {preview.skippedRows.length > 0 && <SectionTitle>Skipped</SectionTitle>}
     </View>
   );

@@ -5,7 +5,7 @@ import { AppText } from '../../components/app-text';
 import { Caption } from '../../components/caption';
 import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
-import type { DateSpan } from '../../domain/csv/day-totals';
+import type { DateSpan } from '../../domain/csv/stat-day-totals';
 import type { Locale } from '../../domain/locale';
 import type { Project } from '../../domain/project';
 import { formatCount } from '../../formatting/format-count';

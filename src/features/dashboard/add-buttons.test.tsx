@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createTestDatabase, seedProject } from '../../../test/builders';
-import { pressButton, pressRepeatedly, renderDashboard } from '../../../test/render-app';
+import { goBack, pressButton, pressRepeatedly, renderDashboard } from '../../../test/render-app';
 import { listEntries } from '../../database/entries';
 
 let database;
@@ -53,6 +53,12 @@ describe('one tap on +1', () => {
     await app.waitUntil('2027-01-05T10:01:00');
 
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('does not hide the footer of the previous screen', async () => {
+    await goBack();
+
+    expect(screen.getByRole('button', { name: 'New project' })).toBeVisible();
   });
 
   it('does not hide the footer of the next screen', async () => {

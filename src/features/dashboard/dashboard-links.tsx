@@ -13,19 +13,19 @@ export function DashboardLinks({
   dashboard: Dashboard;
 }): ReactNode {
   const locale = useLocale();
-  const daysOff = slots
+  const weekendDayNames = slots
     .filter((slot) => !slot.isWorking)
     .map((slot) => formatWeekday(slot.weekday, 'long', locale));
-  const daysOffDetail = daysOff.length === 0 ? 'None' : daysOff.join(', ');
+  const weekendDetail = weekendDayNames.length === 0 ? 'None' : weekendDayNames.join(', ');
 
   return (
     <>
       <LinkCard
         title="Days off this week"
-        spokenDetails={[daysOffDetail]}
+        spokenDetails={[weekendDetail]}
         onPress={() => router.navigate(`/forms/edit-week?weekId=${week.id}`)}
       >
-        <Caption>{daysOffDetail}</Caption>
+        <Caption>{weekendDetail}</Caption>
       </LinkCard>
       <LinkCard
         title="Import or export a spreadsheet"

@@ -1,6 +1,6 @@
-import { router, Stack, useIsFocused } from 'expo-router';
+import { router, Stack, useFocusEffect } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { memo, useEffect, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { WeekChart } from '../../components/charts/week-chart';
 import { EmptyState } from '../../components/empty-state';
@@ -22,10 +22,11 @@ export function DashboardScreen(): ReactNode {
 
   // The snackbar of +1 must not hide the footer of the next screen.
   const setUndoAction = useSetUndoAction();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) setUndoAction((action) => (action?.shouldReplaceFooter ? null : action));
-  }, [isFocused, setUndoAction]);
+  useFocusEffect(
+    useCallback(() => {
+      return () => setUndoAction((action) => (action?.shouldReplaceFooter ? null : action));
+    }, [setUndoAction]),
+  );
 
   return dashboard && <DashboardView dashboard={dashboard} />;
 }

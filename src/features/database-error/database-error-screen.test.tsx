@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createSqlJsDatabase, openSqlJsConnection } from '../../../dev/sql-js-database';
-import { buildStoredBackups, parseText, VERSION_1_EXPORT } from '../../../test/backup-builders';
+import {
+  buildStoredBackups,
+  parseBackupText,
+  VERSION_1_EXPORT,
+} from '../../../test/backup-builders';
 import { createTestDatabase, seedProject } from '../../../test/builders';
 import { createFakeBackupStore } from '../../../test/fakes/fake-backup-store';
 import { pressButton, renderApp } from '../../../test/render-app';
@@ -80,7 +84,7 @@ describe('with a database that cannot be written', () => {
     await app.answerDialog('Share');
 
     const [{ text }] = app.shareSheet.shareFile.mock.lastCall;
-    expect(parseText(text).projects).toMatchObject([{ name: 'Cafe' }]);
+    expect(parseBackupText(text).projects).toMatchObject([{ name: 'Cafe' }]);
   });
 
   it('keeps its data in a recovery backup before a restore', async () => {

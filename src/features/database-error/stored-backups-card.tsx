@@ -5,7 +5,10 @@ import { Caption } from '../../components/caption';
 import { Card } from '../../components/card';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useFileExport } from '../../hooks/use-file-export';
-import { exportStoredBackup, listAllBackupFiles } from '../../services/backup/recover-database';
+import {
+  createStoredBackupExport,
+  listAllBackupFiles,
+} from '../../services/backup/recover-database';
 
 interface StoredBackupsCardProps {
   /** Absent if the database must stay as it is. */
@@ -16,7 +19,7 @@ export function StoredBackupsCard({ onRestore }: StoredBackupsCardProps): ReactN
   const { backupStore } = useDependencies();
   const [files] = useState(() => listAllBackupFiles(backupStore));
   const shareBackup = useFileExport((fileName: string) =>
-    exportStoredBackup(backupStore, fileName),
+    createStoredBackupExport(backupStore, fileName),
   );
 
   return (

@@ -1,6 +1,9 @@
 import { summarizeBackup, type Backup } from '../../domain/backup/backup';
 import { formatDataSummary } from '../../formatting/format-backup';
-import { useBackupSources, type BackupSources } from '../../hooks/use-backup-sources';
+import {
+  useBackupImportActions,
+  type BackupImportActions,
+} from '../../hooks/use-backup-import-actions';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useLocale } from '../../hooks/use-locale';
 import { confirmWithoutBackup } from '../../hooks/use-recovery-backup';
@@ -10,7 +13,7 @@ import { runWithRecoveryBackup } from '../../services/backup/run-with-recovery-b
 import { serializeBackup } from '../../services/backup/serialize-backup';
 
 /** Returns the actions that put a new database, filled from a backup, in place of a damaged one. */
-export function useDatabaseRebuild(onRebuilt: () => void): BackupSources {
+export function useDatabaseRebuild(onRebuilt: () => void): BackupImportActions {
   const { backupStore, clock, dialogs, openDatabase, replaceDatabase } = useDependencies();
   const locale = useLocale();
 
@@ -37,5 +40,5 @@ export function useDatabaseRebuild(onRebuilt: () => void): BackupSources {
     if (isRebuilt) onRebuilt();
   }
 
-  return useBackupSources(replaceData);
+  return useBackupImportActions(replaceData);
 }

@@ -8,7 +8,7 @@ import { RadioGroup } from '../../components/chip-group';
 import { typography } from '../../components/theme';
 import { formatAmount, type AmountStyle } from '../../formatting/format-amount';
 import { parseAmountInput } from '../../formatting/parse-amount-input';
-import type { EntryTarget } from '../../services/load-entry-form';
+import type { EntryPreview } from '../../services/load-entry-form';
 import { applySign, type EntryFormControl } from './entry-form-schema';
 
 const SIGN_OPTIONS = [
@@ -21,13 +21,13 @@ const MAX_DISPLAY_LENGTH = 8;
 
 interface EntryAmountCardProps {
   control: EntryFormControl;
-  target: EntryTarget | undefined;
+  preview: EntryPreview | undefined;
   amountStyle: AmountStyle;
   onSubmit: () => void;
 }
 
 export function EntryAmountCard(props: EntryAmountCardProps): ReactNode {
-  const { control, target, amountStyle, onSubmit } = props;
+  const { control, preview, amountStyle, onSubmit } = props;
   const { field: isSubtraction } = useController({ control, name: 'isSubtraction' });
   const amountText = useWatch({ control, name: 'amount' });
   const typedCents = parseAmountInput(amountText, amountStyle.languageTag);
@@ -57,10 +57,10 @@ export function EntryAmountCard(props: EntryAmountCardProps): ReactNode {
           amountText.length > MAX_DISPLAY_LENGTH ? typography.total : typography.display,
         ]}
       />
-      {target && (
+      {preview && (
         <Caption align="center">
           {typedCents === null ? 'Week total so far:' : 'Week total becomes'}{' '}
-          {formatAmount(target.otherEntriesCents + amountCents, amountStyle)}
+          {formatAmount(preview.otherEntriesCents + amountCents, amountStyle)}
         </Caption>
       )}
     </Card>

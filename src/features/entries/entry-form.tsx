@@ -9,7 +9,7 @@ import { getAmountStyle } from '../../formatting/format-amount';
 import { useDatabase } from '../../hooks/use-database';
 import { useFormSubmit } from '../../hooks/use-form-submit';
 import { useLocale } from '../../hooks/use-locale';
-import { findEntryTarget, type EntryFormData } from '../../services/load-entry-form';
+import { loadEntryPreview, type EntryFormData } from '../../services/load-entry-form';
 import { EntryAmountCard } from './entry-amount-card';
 import { createEntryFormSchema, type EntryFormValues } from './entry-form-schema';
 import { EntryTimeCard } from './entry-time-card';
@@ -41,8 +41,8 @@ export function EntryForm({
 
   // Not a query: a refresh after Save would count the amount twice while the sheet closes.
   const at = useWatch({ control: form.control, name: 'at' });
-  const target = useMemo(
-    () => findEntryTarget(database, stat, at, entry),
+  const preview = useMemo(
+    () => loadEntryPreview(database, stat, at, entry),
     [database, stat, at, entry],
   );
 
@@ -50,11 +50,11 @@ export function EntryForm({
     <FormScreen title={title} onSave={handleSave}>
       <EntryAmountCard
         control={form.control}
-        target={target}
+        preview={preview}
         amountStyle={getAmountStyle(stat, project, locale)}
         onSubmit={handleSave}
       />
-      <EntryTimeCard control={form.control} target={target} data={data} />
+      <EntryTimeCard control={form.control} preview={preview} data={data} />
       <Card>
         <TextField control={form.control} name="note" label="Note (optional)" />
       </Card>

@@ -21,16 +21,16 @@ import { useCurrentTime } from '../../hooks/use-current-time';
 import { useDependencies } from '../../hooks/use-dependencies';
 import { useLocale } from '../../hooks/use-locale';
 import type { DateTimeControlProps } from '../../platform/date-time-control';
-import type { EntryFormData, EntryTarget } from '../../services/load-entry-form';
+import type { EntryFormData, EntryPreview } from '../../services/load-entry-form';
 import type { EntryFormControl } from './entry-form-schema';
 
 interface EntryTimeCardProps {
   control: EntryFormControl;
-  target: EntryTarget | undefined;
+  preview: EntryPreview | undefined;
   data: EntryFormData;
 }
 
-export function EntryTimeCard({ control, target, data }: EntryTimeCardProps): ReactNode {
+export function EntryTimeCard({ control, preview, data }: EntryTimeCardProps): ReactNode {
   const now = useCurrentTime();
   const locale = useLocale();
   const {
@@ -58,10 +58,10 @@ export function EntryTimeCard({ control, target, data }: EntryTimeCardProps): Re
         onChange={(time) => onChange(combineDateAndTime(at, time))}
       />
       <FieldError message={fieldState.error?.message} />
-      {target && (
+      {preview && (
         <Caption>
-          Counts for {formatWeekday(target.slot.weekday, 'long', locale)},{' '}
-          {formatWeekName(target.weekRange, data.currentWeek, locale)}
+          Counts for {formatWeekday(preview.slot.weekday, 'long', locale)},{' '}
+          {formatWeekName(preview.weekRange, data.currentWeek, locale)}
         </Caption>
       )}
     </Card>

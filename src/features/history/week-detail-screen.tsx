@@ -27,7 +27,7 @@ export function WeekDetailScreen(): ReactNode {
   );
   if (!detail) return null;
 
-  const sections = detail.statEntries.map(({ result: { stat }, entries }) => ({
+  const sections = detail.statEntries.map(({ stat, entries }) => ({
     key: String(stat.id),
     heading: (
       <SplitRow>

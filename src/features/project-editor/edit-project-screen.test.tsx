@@ -96,7 +96,7 @@ it('keeps a stat whose removal is cancelled', async () => {
   expect(screen.getByLabelText('Stat 1 name')).toHaveDisplayValue('Sales');
 });
 
-it('removes one stat on a double tap', async () => {
+it('opens one dialog on a double tap on Remove', async () => {
   await pressRepeatedly('Remove Sales', 2);
   await app.answerDialog('Archive');
 

@@ -3,9 +3,9 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Caption } from '../../components/caption';
 import { Card } from '../../components/card';
-import { DaysOffField } from '../../components/days-off-field';
 import { SelectRow } from '../../components/select-row';
 import { listWeekdayOptions, WEEKDAY_COLUMN_COUNT } from '../../components/weekday-options';
+import { WeekendDaysField } from '../../components/weekend-days-field';
 import type { LocalDateTime, TimeRange } from '../../domain/local-date-time';
 import { findTransitionRange } from '../../domain/week';
 import { formatDay, formatHour, formatTime, formatWeekRange } from '../../formatting/format-date';
@@ -51,7 +51,7 @@ export function WeekSettingsCard({ form, transitionStartsAt }: WeekSettingsCardP
         </Caption>
       )}
       {transitionRange && <TransitionPreview range={transitionRange} />}
-      <DaysOffField
+      <WeekendDaysField
         form={form}
         name="weekendDays"
         label="Weekend days"

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildStoredBackups, VERSION_1_EXPORT } from '../../../test/backup-builders';
 import { createTestDatabase, seedEntry, seedProject } from '../../../test/builders';
 import { createFakeBackupStore } from '../../../test/fakes/fake-backup-store';
-import { goBack, pressButton, pressRepeatedly, renderApp } from '../../../test/render-app';
+import {
+  fillField,
+  goBack,
+  pressButton,
+  pressRepeatedly,
+  renderApp,
+} from '../../../test/render-app';
 import { listProjects } from '../../database/projects';
 
 const TUESDAY = '2027-01-05T10:00:00';
@@ -24,9 +30,15 @@ async function importFixture() {
   await app.answerDialog('Replace');
 }
 
-it('shows the last automatic backup, the backup sizes and the version', () => {
+it('shows the last automatic backup', () => {
   expect(screen.getByLabelText('Last automatic backup: Jan 5, 2027, 10:00')).toBeVisible();
+});
+
+it('shows the size of each backup', () => {
   expect(screen.getByText('09:00 · 3 KB')).toBeVisible();
+});
+
+it('shows the app version', () => {
   expect(screen.getByText('Weekly Stats 1.2.3')).toBeVisible();
 });
 
@@ -87,8 +99,16 @@ describe('Import from file', () => {
     expect(screen.getByRole('progressbar', { name: 'Importing…' })).toBeVisible();
   });
 
-  it('runs once after a double tap, and does nothing on cancel', async () => {
+  it('opens one picker on a double tap', async () => {
+    const pickFile = jest.spyOn(app.filePicker, 'pickFile');
+
     await pressRepeatedly('Import from file', 2);
+
+    expect(pickFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('does nothing if the picker is cancelled', async () => {
+    await pressButton('Import from file');
     await app.pickFile(null);
 
     expect(screen.queryByRole('progressbar')).toBeNull();
@@ -128,7 +148,9 @@ describe('Import from file', () => {
   it('withdraws an Undo that refers to the old data', async () => {
     await goBack();
     await pressButton(/^Cafe/);
-    await pressButton('Add 1 to Sales');
+    await pressButton('Add to Sales');
+    await fillField('Amount', '1');
+    await pressButton('Save');
     await goBack();
     await pressButton('Settings');
 

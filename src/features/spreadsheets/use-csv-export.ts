@@ -5,7 +5,7 @@ import { useCurrentTime } from '../../hooks/use-current-time';
 import { useDatabase } from '../../hooks/use-database';
 import { useFileExport } from '../../hooks/use-file-export';
 import { useLocale } from '../../hooks/use-locale';
-import { exportCsv } from '../../services/csv/export-csv';
+import { serializeCsv } from '../../services/csv/serialize-csv';
 
 interface CsvExportInput {
   project: Project;
@@ -22,6 +22,6 @@ export function useCsvExport(): (input: CsvExportInput) => Promise<void> {
   return useFileExport(({ project, layout }: CsvExportInput) => ({
     baseName: formatCsvBaseName(project.name, layout, now),
     extension: 'csv',
-    text: exportCsv(database, { projectId: project.id, layout, decimalMark }, now),
+    text: serializeCsv(database, { projectId: project.id, layout, decimalMark }, now),
   }));
 }

@@ -14,14 +14,14 @@ import type { SlotEntries } from '../../services/load-stat-detail';
 
 interface DayHeadingProps {
   statId: number;
-  day: SlotEntries;
+  slotEntries: SlotEntries;
   amountStyle: AmountStyle;
 }
 
 /** A day's total. A finished working day without entries stands out and offers to add one. */
 export function DayHeading({
   statId,
-  day: { slot, entries },
+  slotEntries: { slot, entries },
   amountStyle,
 }: DayHeadingProps): ReactNode {
   const now = useCurrentTime();

@@ -21,11 +21,11 @@ export function StatScreen(): ReactNode {
 
   const { stat } = detail.report;
   const amountStyle = getAmountStyle(stat, detail.project, locale);
-  const sections = detail.days.map((day) => ({
-    key: day.slot.startsAt,
-    heading: <DayHeading statId={statId} day={day} amountStyle={amountStyle} />,
+  const sections = detail.entriesBySlot.map((slotEntries) => ({
+    key: slotEntries.slot.startsAt,
+    heading: <DayHeading statId={statId} slotEntries={slotEntries} amountStyle={amountStyle} />,
     amountStyle,
-    data: day.entries,
+    data: slotEntries.entries,
   }));
 
   return (

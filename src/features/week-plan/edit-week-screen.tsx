@@ -11,10 +11,10 @@ import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useFormSubmit } from '../../hooks/use-form-submit';
 import { useIdParameter } from '../../hooks/use-id-parameter';
 import { useLocale } from '../../hooks/use-locale';
-import { loadWeekSummary } from '../../services/load-week-detail';
+import { loadWeekSummary } from '../../services/load-week-summaries';
 import { saveWeekPlan } from '../../services/write-weeks';
-import { DaysOffCard } from './days-off-card';
 import { useWeekPlanForm } from './use-week-plan-form';
+import { WeekendDaysCard } from './weekend-days-card';
 
 export function EditWeekScreen(): ReactNode {
   const weekId = useIdParameter('weekId');
@@ -33,7 +33,7 @@ function EditWeekForm({ summary: { week, statResults } }: { summary: WeekSummary
   return (
     <FormScreen title="Edit week" onSave={handleSave}>
       <Caption align="center">{formatWeekRange(week, now, locale)}</Caption>
-      <DaysOffCard form={form} week={week} />
+      <WeekendDaysCard form={form} week={week} />
       {statResults.length > 0 && (
         <Card>
           {statResults.map(({ stat }, index) => (

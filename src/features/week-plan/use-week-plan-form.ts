@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
-import { weekendDaysSchema } from '../../domain/field-schemas';
+import { weekendDaysSchema, WORKING_DAY_MESSAGE } from '../../domain/field-schemas';
 import type { Weekday } from '../../domain/local-date-time';
 import { listSlots } from '../../domain/slot';
 import type { StatTotal } from '../../domain/stat';
@@ -32,15 +32,15 @@ export function useWeekPlanForm(
     ),
   );
   // A transition week can run out of working slots with fewer than 7 weekend days.
-  const daysOffSchema = z
+  const planWeekendDaysSchema = z
     .array(z.number())
     .refine(
       (weekdays) => slots.some((slot) => !weekdays.includes(slot.weekday)),
-      'Keep at least one working day',
+      WORKING_DAY_MESSAGE,
     )
     .pipe(weekendDaysSchema);
   const schema = z
-    .object({ quotas: createListSchema(quotaSchemas), weekendDays: daysOffSchema })
+    .object({ quotas: createListSchema(quotaSchemas), weekendDays: planWeekendDaysSchema })
     .transform((plan) => ({ ...plan, weekId: week.id }));
 
   // A transition week of only weekend days counts them all as working.

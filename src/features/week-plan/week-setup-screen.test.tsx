@@ -106,7 +106,7 @@ describe('when the boundary passes under an open form', () => {
     await app.waitUntil('2027-01-11T00:00:00');
   });
 
-  it('waits', () => {
+  it('does not open over the form', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('5');
   });
 
@@ -127,7 +127,7 @@ describe('when the boundary passes during an import', () => {
     await app.resumeAt('2027-01-11T00:00:00');
   });
 
-  it('waits', () => {
+  it('does not open during the import', () => {
     expect(screen.queryByRole('button', { name: 'Start week' })).toBeNull();
   });
 

@@ -15,10 +15,10 @@ import { DISCARD_DIALOG } from '../../hooks/use-discard-guard';
 import { useLocale } from '../../hooks/use-locale';
 import { loadWeekSetup, type WeekSetup } from '../../services/load-week-setup';
 import { saveWeekPlan } from '../../services/write-weeks';
-import { DaysOffCard } from './days-off-card';
 import { DoubleTapGuard } from './double-tap-guard';
 import { StatSetupCard } from './stat-setup-card';
 import { useWeekPlanForm } from './use-week-plan-form';
+import { WeekendDaysCard } from './weekend-days-card';
 
 /** Shows each due project in turn, and closes when none is left. */
 export function WeekSetupScreen(): ReactNode {
@@ -91,7 +91,7 @@ function WeekSetupForm({ stepText, setup }: WeekSetupFormProps): ReactNode {
           lastWeekEntryAt={lastWeekEntryAt}
         />
       ))}
-      <DaysOffCard form={form} week={week} />
+      <WeekendDaysCard form={form} week={week} />
     </Screen>
   );
 }

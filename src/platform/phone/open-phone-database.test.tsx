@@ -22,7 +22,7 @@ beforeEach(async () => {
   });
 });
 
-it('opens the file name that released versions use', () => {
+it('opens weekly-stats.db', () => {
   openPhoneDatabase();
 
   expect(openDatabaseSync.mock.lastCall[0]).toBe('weekly-stats.db');

@@ -52,8 +52,10 @@ it('leaves the database in place whichever write or rename fails', async () => {
 
     try {
       replacePhoneDatabase((database) => addFault(database).execute('new'));
+      return true;
     } catch {
       expect(readFiles()).toMatchObject(OLD_FILES);
+      return false;
     }
   });
 

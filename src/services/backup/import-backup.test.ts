@@ -1,7 +1,7 @@
 import {
   editExport,
-  importText,
-  parseText,
+  importBackupText,
+  parseBackupText,
   readBackupTables,
   VERSION_1_EXPORT,
 } from '../../../test/backup-builders';
@@ -35,19 +35,19 @@ function reimportWithoutWeeks(weekIds) {
     },
     serializeBackup(database, buildTimestamp(FEBRUARY)),
   );
-  importText(database, text, FEBRUARY);
+  importBackupText(database, text, FEBRUARY);
 }
 
 it('replaces the existing projects', () => {
   seedProject(database);
 
-  importText(database, VERSION_1_EXPORT);
+  importBackupText(database, VERSION_1_EXPORT);
 
   expect(listProjects(database)).toMatchObject([{ name: 'Harbour Café' }, { name: 'Night Bar' }]);
 });
 
 it('creates the current week for an old backup', () => {
-  importText(database, VERSION_1_EXPORT, FEBRUARY);
+  importBackupText(database, VERSION_1_EXPORT, FEBRUARY);
 
   expect(getWeekAt(database, 1, FEBRUARY)).toMatchObject({
     startsAt: '2027-02-01T00:00:00',
@@ -85,7 +85,7 @@ it.each(['2000-01-01T00:00:00', '2099-12-31T23:59:59'])(
     seedProject(database, { createdAt: now });
     const expected = readBackupTables(database);
 
-    importText(database, serializeBackup(database, buildTimestamp(now)), now);
+    importBackupText(database, serializeBackup(database, buildTimestamp(now)), now);
 
     expect(readBackupTables(database)).toEqual(expected);
   },
@@ -95,7 +95,7 @@ it.each([
   ['export', '2027-01-05T10:00:00.000Z'],
   ['stored', null],
 ])('after importing a backup from source %s, the last export is %s', (source, expected) => {
-  importBackup(database, parseText(VERSION_1_EXPORT), source, FEBRUARY);
+  importBackup(database, parseBackupText(VERSION_1_EXPORT), source, FEBRUARY);
 
   expect(getMeta(database).lastExportAt).toBe(expected);
 });

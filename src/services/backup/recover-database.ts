@@ -54,7 +54,7 @@ export function listAllBackupFiles(backupStore: BackupStore): BackupFile[] | nul
   }
 }
 
-export async function exportStoredBackup(
+export async function createStoredBackupExport(
   backupStore: BackupStore,
   fileName: string,
 ): Promise<ExportFile> {

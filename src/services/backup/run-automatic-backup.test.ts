@@ -1,4 +1,4 @@
-import { buildStoredBackups, parseText } from '../../../test/backup-builders';
+import { buildStoredBackups, parseBackupText } from '../../../test/backup-builders';
 import { buildTimestamp, createTestDatabase, seedProject } from '../../../test/builders';
 import { createFakeBackupStore } from '../../../test/fakes/fake-backup-store';
 import { runAutomaticBackup, shouldRunAutomaticBackup } from './run-automatic-backup';
@@ -22,7 +22,9 @@ async function runBackup(initialFiles = {}, now = TUESDAY) {
 it('writes the data to a file named for the local time', async () => {
   const backupStore = await runBackup();
 
-  expect(parseText(backupStore.readText(NEW_FILE_NAME)).projects).toMatchObject([{ name: 'Cafe' }]);
+  expect(parseBackupText(backupStore.readText(NEW_FILE_NAME)).projects).toMatchObject([
+    { name: 'Cafe' },
+  ]);
 });
 
 it('is not due without a project', async () => {

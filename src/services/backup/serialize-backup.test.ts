@@ -1,4 +1,4 @@
-import { editExport, importText } from '../../../test/backup-builders';
+import { editExport, importBackupText } from '../../../test/backup-builders';
 import { buildTimestamp, createTestDatabase } from '../../../test/builders';
 import { serializeBackup } from './serialize-backup';
 
@@ -9,7 +9,7 @@ it.each([0, 5_000, 10_001])('writes each of %i entries once, from the id 0', asy
   const text = editExport((file) => {
     file.entries = ids.map((id) => ({ ...file.entries[0], id }));
   });
-  importText(database, text);
+  importBackupText(database, text);
 
   const { entries } = JSON.parse(serializeBackup(database, buildTimestamp('2027-01-05T10:00:00')));
 

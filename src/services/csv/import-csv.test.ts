@@ -1,4 +1,4 @@
-import { parseText } from '../../../test/backup-builders';
+import { parseBackupText } from '../../../test/backup-builders';
 import {
   buildTimestamp,
   changeProject,
@@ -138,7 +138,7 @@ it('stores the earliest date and the largest amount so that a backup can be read
   const { projectId } = seedProject(database);
   importCsvText(database, projectId, 'Date,Sales\n2000-01-01,-1000000000', NOW);
 
-  const backup = parseText(serializeBackup(database, buildTimestamp(NOW)), NOW);
+  const backup = parseBackupText(serializeBackup(database, buildTimestamp(NOW)), NOW);
 
   expect(backup.entries).toMatchObject([{ at: '2000-01-01T00:00:00', amount: '-1000000000.00' }]);
 });

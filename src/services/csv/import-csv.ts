@@ -3,8 +3,8 @@ import type { Database } from '../../database/database';
 import { getProject } from '../../database/projects';
 import { runTransaction } from '../../database/run-transaction';
 import { listWeeks } from '../../database/weeks';
-import { isWeeklySeries, type StatDayTotals } from '../../domain/csv/day-totals';
 import { listDatedSlots, type DatedSlot } from '../../domain/csv/slot-calendar';
+import { isWeeklySeries, type StatDayTotals } from '../../domain/csv/stat-day-totals';
 import { WEEK_TOTAL_NOTE, type Entry } from '../../domain/entry';
 import { getDatePart } from '../../domain/local-date-time';
 import { ensureWeekAt } from '../ensure-week-at';
@@ -19,7 +19,7 @@ const DAY_TOTAL_NOTE = 'Imported';
 /** Stores one entry per stat and slot, at the slot's start, and returns how many it stored. */
 export function importCsv(
   database: Database,
-  { projectId, period, dateSpan, statTotals }: CsvPreview,
+  { projectId, period, dateSpan, statDayTotals }: CsvPreview,
   overlapChoice: OverlapChoice,
   createdAt: string,
 ): number {
@@ -33,7 +33,7 @@ export function importCsv(
     const ranges = listPeriodRanges(weeks, period);
 
     let entryCount = 0;
-    for (const totals of statTotals) {
+    for (const totals of statDayTotals) {
       const overlaps = loadOverlaps(database, totals, ranges);
       if (overlapChoice === 'replace') deleteEntriesInRanges(database, totals.statId, overlaps);
       const keptOverlaps = overlapChoice === 'keep' ? overlaps : [];

@@ -1,9 +1,9 @@
-import { sumEntriesByRange, type WeekPart } from '../../database/entry-totals';
 import type { Database } from '../../database/database';
+import { sumEntriesByRange, type WeekPart } from '../../database/entry-totals';
 import { sumCents } from '../../domain/amount';
 import type { RowPeriod } from '../../domain/csv/csv-mapping';
-import type { StatDayTotals } from '../../domain/csv/day-totals';
 import { listDatedSlots, listSlotDays } from '../../domain/csv/slot-calendar';
+import type { StatDayTotals } from '../../domain/csv/stat-day-totals';
 import type { EpochDay } from '../../domain/epoch-time';
 import type { Week } from '../../domain/week';
 

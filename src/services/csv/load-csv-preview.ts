@@ -3,9 +3,9 @@ import { getStat } from '../../database/stats';
 import { getWeekAt, listWeeks } from '../../database/weeks';
 import { sumCents } from '../../domain/amount';
 import { getRowPeriod, type RowPeriod } from '../../domain/csv/csv-mapping';
-import { findDateSpan, type DateSpan, type StatDayTotals } from '../../domain/csv/day-totals';
 import { readCsvRows, type CsvReading, type CsvRequest } from '../../domain/csv/read-csv-rows';
 import { createSlotCalendar } from '../../domain/csv/slot-calendar';
+import { findDateSpan, type DateSpan, type StatDayTotals } from '../../domain/csv/stat-day-totals';
 import type { LocalDateTime } from '../../domain/local-date-time';
 import type { Stat } from '../../domain/stat';
 import { listPeriodRanges, loadOverlaps, type PeriodRange } from './load-csv-overlaps';
@@ -44,8 +44,8 @@ export function loadCsvPreview(
     ...reading,
     projectId,
     period,
-    dateSpan: findDateSpan(reading.statTotals),
-    statPreviews: reading.statTotals.map((totals) => loadStatPreview(database, totals, ranges)),
+    dateSpan: findDateSpan(reading.statDayTotals),
+    statPreviews: reading.statDayTotals.map((totals) => loadStatPreview(database, totals, ranges)),
   };
 }
 

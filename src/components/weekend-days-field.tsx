@@ -11,7 +11,7 @@ import { CheckboxGroup } from './chip-group';
 import { Field } from './field';
 import { listWeekdayOptions, WEEKDAY_COLUMN_COUNT } from './weekday-options';
 
-interface DaysOffFieldProps<Values extends FieldValues, Output> {
+interface WeekendDaysFieldProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   name: FieldPath<Values>;
   label: string;
@@ -20,16 +20,16 @@ interface DaysOffFieldProps<Values extends FieldValues, Output> {
 }
 
 /** Weekday chips bound to a `Weekday[]` field of a form. */
-export function DaysOffField<Values extends FieldValues, Output>(
-  props: DaysOffFieldProps<Values, Output>,
+export function WeekendDaysField<Values extends FieldValues, Output>(
+  props: WeekendDaysFieldProps<Values, Output>,
 ): ReactNode {
   const { form, name, label, weekdays } = props;
   const locale = useLocale();
   const { field, fieldState } = useController({ control: form.control, name });
 
   // Save scrolls only to text fields with errors, so this field is validated as it changes.
-  function handleChange(daysOff: Weekday[]): void {
-    field.onChange(daysOff);
+  function handleChange(weekendDays: Weekday[]): void {
+    field.onChange(weekendDays);
     void form.trigger(name);
   }
 

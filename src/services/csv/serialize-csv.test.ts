@@ -4,7 +4,7 @@ import { changeProject, createTestDatabase, seedEntry, seedProject } from '../..
 import { importCsvText, listWeeklyTotals } from '../../../test/csv';
 import { fromUtcDate } from '../../domain/local-date-time';
 import { createMissingWeeks } from '../create-missing-weeks';
-import { exportCsv } from './export-csv';
+import { serializeCsv } from './serialize-csv';
 
 const NOW = '2027-01-07T16:00:00';
 
@@ -15,7 +15,7 @@ beforeEach(async () => {
 });
 
 function exportLines(projectId, layout, decimalMark = '.') {
-  return exportCsv(database, { projectId, layout, decimalMark }, NOW).trim().split('\r\n');
+  return serializeCsv(database, { projectId, layout, decimalMark }, NOW).trim().split('\r\n');
 }
 
 describe('a project whose days start at 04:00', () => {
@@ -98,7 +98,7 @@ it('exports the entries of a long history once each, oldest first', () => {
 it('exports a project without entries as a BOM and a header', () => {
   const { projectId } = seedProject(database);
 
-  expect(exportCsv(database, { projectId, layout: 'daily-totals', decimalMark: '.' }, NOW)).toBe(
+  expect(serializeCsv(database, { projectId, layout: 'daily-totals', decimalMark: '.' }, NOW)).toBe(
     '\uFEFFDate,Sales\r\n',
   );
 });
@@ -151,7 +151,7 @@ describe.each(['entries', 'daily-totals', 'weekly-totals'])('importing exported 
       options,
       projectId,
       statIds,
-      text: exportCsv(database, { projectId, layout, decimalMark }, NOW),
+      text: serializeCsv(database, { projectId, layout, decimalMark }, NOW),
     };
   }
 

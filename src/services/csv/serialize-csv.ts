@@ -36,22 +36,28 @@ interface TotalsSheet {
 }
 
 /** Returns the text of a CSV file with the project's active stats and the archived ones in use. */
-export function exportCsv(database: Database, request: ExportRequest, now: LocalDateTime): string {
+export function serializeCsv(
+  database: Database,
+  request: ExportRequest,
+  now: LocalDateTime,
+): string {
   const { projectId, layout, decimalMark } = request;
   const stats = listStats(database, projectId).filter(
     (stat) => !stat.archived || hasStatEntries(database, projectId, stat.id),
   );
-  if (layout === 'entries') return exportEntries(database, request, stats);
+  if (layout === 'entries') return serializeEntries(database, request, stats);
 
   const currentWeek = getWeekAt(database, projectId, now);
-  const [lastWeek = currentWeek] = listLaterWeeksWithEntries(database, currentWeek);
-  const weeks = listWeeks(database, projectId).filter((week) => week.startsAt <= lastWeek.startsAt);
+  const [newestWeek = currentWeek] = listLaterWeeksWithEntries(database, currentWeek);
+  const weeks = listWeeks(database, projectId).filter(
+    (week) => week.startsAt <= newestWeek.startsAt,
+  );
   const loadSheet = layout === 'daily-totals' ? loadDailyTotals : loadWeeklyTotals;
   return formatCsv(formatTotalsRows(loadSheet(database, weeks, stats), decimalMark), decimalMark);
 }
 
 /** Holds the rows of only a few weeks at a time. */
-function exportEntries(
+function serializeEntries(
   database: Database,
   { projectId, decimalMark }: ExportRequest,
   stats: Stat[],
@@ -59,7 +65,7 @@ function exportEntries(
   const labels = listStatLabels(stats).map(escapeFormula);
   const labelsByStatId = new Map(stats.map((stat, index) => [stat.id, labels[index]]));
   const { date, stat, amount } = COLUMN_NAMES;
-  let text = formatCsv([[date, 'Time', 'Week start', stat, amount, 'Note']], decimalMark);
+  let text = formatCsv([[date, 'Time', COLUMN_NAMES.weekStart, stat, amount, 'Note']], decimalMark);
 
   const weekIds = listWeeks(database, projectId).map((week) => week.id);
   for (let offset = 0; offset < weekIds.length; offset += PAGE_WEEK_COUNT) {
@@ -79,12 +85,12 @@ function exportEntries(
 
 function loadDailyTotals(database: Database, weeks: Week[], stats: Stat[]): TotalsSheet {
   const slots = listDatedSlots(weeks);
-  const statTotals = stats.map((stat) => sumEntriesByRange(database, stat.id, slots));
+  const statDayTotals = stats.map((stat) => sumEntriesByRange(database, stat.id, slots));
   return {
     header: [COLUMN_NAMES.date, ...listStatLabels(stats)],
     rows: slots.map((slot) => ({
       startsAt: slot.startsAt,
-      amountsCents: statTotals.map((centsBySlot) => centsBySlot.get(slot) ?? null),
+      amountsCents: statDayTotals.map((centsBySlot) => centsBySlot.get(slot) ?? null),
     })),
   };
 }
@@ -94,7 +100,7 @@ function loadWeeklyTotals(database: Database, weeks: Week[], stats: Stat[]): Tot
   const totalsByWeek = indexAmounts(listWeekTotals(database, weekIds));
   const quotasByWeek = indexAmounts(listWeekQuotas(database, weekIds));
   return {
-    header: ['Week start', ...listStatLabels(stats).flatMap(getWeeklyColumnNames)],
+    header: [COLUMN_NAMES.weekStart, ...listStatLabels(stats).flatMap(getWeeklyColumnNames)],
     rows: weeks.map((week) => ({
       startsAt: week.startsAt,
       amountsCents: stats.flatMap((stat) => [
@@ -108,11 +114,14 @@ function loadWeeklyTotals(database: Database, weeks: Week[], stats: Stat[]): Tot
 /** Leaves out the blank rows before the first amount and after the last. */
 function formatTotalsRows({ header, rows }: TotalsSheet, decimalMark: DecimalMark): string[][] {
   const isFilled = rows.map(({ amountsCents }) => amountsCents.some((cents) => cents !== null));
+  const headerRow = header.map(escapeFormula);
+  if (!isFilled.includes(true)) return [headerRow];
+
   const bodyRows = rows
     .slice(isFilled.indexOf(true), isFilled.lastIndexOf(true) + 1)
     .map(({ startsAt, amountsCents }) => [
       getDatePart(startsAt),
       ...amountsCents.map((cents) => formatAmountCell(cents, decimalMark)),
     ]);
-  return [header.map(escapeFormula), ...bodyRows];
+  return [headerRow, ...bodyRows];
 }

@@ -12,20 +12,20 @@ import { useLocale } from '../../hooks/use-locale';
 import type { CsvPreview } from '../../services/csv/load-csv-preview';
 import { StatAmountRow } from './stat-amount-row';
 
-interface SampleRowsSectionProps {
+interface PreviewRowsSectionProps {
   project: Project;
   preview: CsvPreview;
 }
 
-export function SampleRowsSection({ project, preview }: SampleRowsSectionProps): ReactNode {
+export function PreviewRowsSection({ project, preview }: PreviewRowsSectionProps): ReactNode {
   const locale = useLocale();
-  if (preview.sampleRows.length === 0) return null;
+  if (preview.previewRows.length === 0) return null;
 
   return (
     <>
       <SectionTitle>How the first rows were read</SectionTitle>
       <Card>
-        {preview.sampleRows.map(({ rowNumber, at, hasTime, centsByStatId }) => (
+        {preview.previewRows.map(({ rowNumber, at, hasTime, centsByStatId }) => (
           <View key={rowNumber} style={styles.row}>
             <SplitRow>
               <AppText variant="label">

@@ -15,8 +15,8 @@ export interface DateSpan {
   lastDate: LocalDateTime;
 }
 
-export function findDateSpan(statTotals: StatDayTotals[]): DateSpan | null {
-  const days = [...new Set(statTotals.flatMap(({ centsByDay }) => [...centsByDay.keys()]))];
+export function findDateSpan(statDayTotals: StatDayTotals[]): DateSpan | null {
+  const days = [...new Set(statDayTotals.flatMap(({ centsByDay }) => [...centsByDay.keys()]))];
   if (days.length === 0) return null;
   return { firstDate: fromEpochDay(Math.min(...days)), lastDate: fromEpochDay(Math.max(...days)) };
 }
@@ -28,8 +28,8 @@ export function isWeeklySeries({ centsByDay }: StatDayTotals): boolean {
 }
 
 /** Each total becomes one entry, so it must respect an entry's limit. */
-export function validateDayTotals(statTotals: StatDayTotals[]): void {
-  for (const [epochDay, cents] of statTotals.flatMap(({ centsByDay }) => [...centsByDay])) {
+export function validateDayTotals(statDayTotals: StatDayTotals[]): void {
+  for (const [epochDay, cents] of statDayTotals.flatMap(({ centsByDay }) => [...centsByDay])) {
     if (Math.abs(cents) <= MAX_AMOUNT_CENTS) continue;
     throw new CsvError(
       `The total for ${getDatePart(fromEpochDay(epochDay))} is beyond the limit of one billion a day. Check that the right column is chosen.`,

@@ -5,15 +5,15 @@ import { useDependencies } from './use-dependencies';
 import { useLocale } from './use-locale';
 import { useLongJob } from './use-long-job';
 
-export interface BackupSources {
+export interface BackupImportActions {
   importFile: () => void;
   restoreBackup: (fileName: string) => void;
 }
 
 /** Each action reads and validates a backup and awaits `replaceData`, all as one long job. */
-export function useBackupSources(
+export function useBackupImportActions(
   replaceData: (backup: Backup, source: BackupSource) => Promise<void>,
-): BackupSources {
+): BackupImportActions {
   const { backupStore, clock, filePicker } = useDependencies();
   const { currencyCode } = useLocale();
   const getReadOptions = (): ReadOptions => ({ currencyCode, now: clock.getNow().local });
