@@ -22,7 +22,7 @@ export function TextField<Values extends FieldValues, Output>({
   const [isFocused, setIsFocused] = useState(false);
   const {
     field: { ref, value, onChange },
-    fieldState: { error },
+    fieldState: { error, isDirty },
   } = useController({ control, name });
   const validBorderColor = isFocused ? colors.accent : colors.inputBorder;
 
@@ -35,6 +35,8 @@ export function TextField<Values extends FieldValues, Output>({
         ref={ref}
         value={value}
         onChangeText={onChange}
+        // Android also selects all at the next layout, which would replace typed characters.
+        selectTextOnFocus={inputProps.selectTextOnFocus && !isDirty}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[

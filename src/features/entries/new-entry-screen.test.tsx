@@ -32,6 +32,12 @@ it('focuses the amount', () => {
   expect(screen.getByLabelText('Amount')).toHaveProp('autoFocus', true);
 });
 
+it('stops selecting the amount once the owner has typed', async () => {
+  await fillField('Amount', '5');
+
+  expect(screen.getByLabelText('Amount')).toHaveProp('selectTextOnFocus', false);
+});
+
 it('saves the amount and note at the current time', async () => {
   await fillField('Amount', '1,234');
   await fillField('Note (optional)', ' Wedding ');
