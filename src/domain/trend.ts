@@ -1,4 +1,3 @@
-import { averageCents } from './amount';
 import type { Stat } from './stat';
 import { isFullWeek, type Week } from './week';
 import { findStatResult, type StatResult, type WeekSummary } from './week-summary';
@@ -22,11 +21,6 @@ export function listTrendPoints(summaries: WeekSummary[], statId: number): Trend
       result && previousResult ? result.totalCents - previousResult.totalCents : null;
     return { week, isFinished, result, changeCents };
   });
-}
-
-export function calculateAverageTotal(summaries: WeekSummary[], stat: Stat): number | null {
-  const totalsCents = listFinishedResults(summaries, stat.id).map((result) => result.totalCents);
-  return averageCents(totalsCents, stat.decimals);
 }
 
 /** For a maximum the best total is the lowest, among full weeks: a short one would always win. */

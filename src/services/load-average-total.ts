@@ -1,20 +1,16 @@
 import type { Database } from '../database/database';
+import { findLatestEntryAt, sumEntriesThrough } from '../database/entry-totals';
 import { findFirstStatWeek, listAveragedWeeks } from '../database/weeks';
-import type { LocalDateTime } from '../domain/local-date-time';
+import { averageCents } from '../domain/amount';
 import type { Stat } from '../domain/stat';
-import { calculateAverageTotal } from '../domain/trend';
 import type { Week } from '../domain/week';
-import { loadWeekSummaries } from './load-week-summaries';
 
 /** Returns the 4-week average of `stat` before `week`, or null if no week counts. */
-export function loadAverageTotal(
-  database: Database,
-  week: Week,
-  stat: Stat,
-  now: LocalDateTime,
-): number | null {
-  const summaries = loadWeekSummaries(database, loadAveragedWeeks(database, week, stat), now);
-  return calculateAverageTotal(summaries, stat);
+export function loadAverageTotal(database: Database, week: Week, stat: Stat): number | null {
+  const totalsCents = loadAveragedWeeks(database, week, stat)
+    .filter(({ id }) => !stat.archived || findLatestEntryAt(database, id, stat.id) !== null)
+    .map(({ id, endsAt }) => sumEntriesThrough(database, id, stat.id, endsAt));
+  return averageCents(totalsCents, stat.decimals);
 }
 
 /** Leaves out the weeks before `stat` was first used, whose totals of 0 would dilute an average. */

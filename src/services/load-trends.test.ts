@@ -125,6 +125,16 @@ describe('after a first week with 50 of at most 60', () => {
     expect(loadNewestTrend().streakWeekCount).toBe(0);
   });
 
+  it('averages an archived stat only over weeks where it has entries', () => {
+    changeStats((stat) => [
+      { ...stat, archived: true },
+      { ...stat, statId: null },
+    ]);
+    seedEntry(database, statId + 1, 1_00, SECOND_TUESDAY);
+
+    expect(loadNewestTrend().averageCents).toBe(50_00);
+  });
+
   it('has no current streak once the stat is archived', () => {
     changeStats((stat) => [{ ...stat, archived: true }]);
 

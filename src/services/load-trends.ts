@@ -61,7 +61,7 @@ export function loadTrends(
     .map(({ stat, points }) => ({
       stat,
       points,
-      averageCents: loadAverageTotal(database, currentWeek, stat, now),
+      averageCents: loadAverageTotal(database, currentWeek, stat),
       bestCents: loadBestTotal(database, periodSummaries, stat),
       ...countQuotaResults(periodSummaries, stat.id),
       streakWeekCount: stat.archived ? 0 : loadStreak(database, stat.id, summaries, now),

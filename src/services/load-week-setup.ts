@@ -57,7 +57,7 @@ export function loadWeekSetup(database: Database, now: LocalDateTime): WeekSetup
     const stat = getStat(database, statId);
     const lastWeekResult = lastWeekSummary && findStatResult(lastWeekSummary, statId);
     const fullWeekResult = isFullWeek(lastWeekSchedule) ? lastWeekResult : undefined;
-    const averageCents = loadAverageTotal(database, week, stat, now);
+    const averageCents = loadAverageTotal(database, week, stat);
     return {
       stat,
       quotaCents,
