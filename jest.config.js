@@ -28,6 +28,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test of a file transforms the whole app when the cache is cold.
   testTimeout: 120_000,
+  // A worker that has loaded React Native many times can take over the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: [
     {
       ...createTransformOptions('ios'),
