@@ -1,14 +1,8 @@
 import type { DataSummary } from '../domain/backup/backup';
-import type { LocalDateTime } from '../domain/local-date-time';
 import type { Locale } from '../domain/locale';
 import { formatCount } from './format-count';
-import { formatDate, formatTime } from './format-date';
+import { formatDate } from './format-date';
 import { getNumberFormat } from './intl-cache';
-
-/** Returns "Jan 5, 2027, 10:00". */
-export function formatBackupTime(dateTime: LocalDateTime, locale: Locale): string {
-  return `${formatDate(dateTime, locale)}, ${formatTime(dateTime, locale)}`;
-}
 
 /** Returns "12 KB" or "1.4 MB", in the decimal units that phones use. */
 export function formatFileSize(sizeBytes: number, { languageTag }: Locale): string {

@@ -54,6 +54,11 @@ export function formatTime(dateTime: LocalDateTime, locale: Locale): string {
   );
 }
 
+/** Returns "Jan 5, 2027, 10:00". */
+export function formatDateTime(dateTime: LocalDateTime, locale: Locale): string {
+  return `${formatDate(dateTime, locale)}, ${formatTime(dateTime, locale)}`;
+}
+
 export function formatHour(hour: number, locale: Locale): string {
   return formatTime(setHour(REFERENCE_SUNDAY, hour), locale);
 }

@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import { findLatestEntryAt, sumEntriesThrough } from '../database/entry-totals';
+import { findRangeTotal } from '../database/entry-totals';
 import { findFirstStatWeek, listAveragedWeeks } from '../database/weeks';
 import { averageCents } from '../domain/amount';
 import type { Stat } from '../domain/stat';
@@ -8,8 +8,9 @@ import type { Week } from '../domain/week';
 /** Returns the 4-week average of `stat` before `week`, or null if no week counts. */
 export function loadAverageTotal(database: Database, week: Week, stat: Stat): number | null {
   const totalsCents = loadAveragedWeeks(database, week, stat)
-    .filter(({ id }) => !stat.archived || findLatestEntryAt(database, id, stat.id) !== null)
-    .map(({ id, endsAt }) => sumEntriesThrough(database, id, stat.id, endsAt));
+    .map((pastWeek) => findRangeTotal(database, stat.id, { ...pastWeek, weekId: pastWeek.id }))
+    .filter((totalCents) => totalCents !== null || !stat.archived)
+    .map((totalCents) => totalCents ?? 0);
   return averageCents(totalsCents, stat.decimals);
 }
 

@@ -7,7 +7,7 @@ import { SplitRow } from '../../components/row';
 import { SectionTitle } from '../../components/section-title';
 import { spacing } from '../../components/theme';
 import type { Project } from '../../domain/project';
-import { formatDate, formatTime } from '../../formatting/format-date';
+import { formatDate, formatDateTime } from '../../formatting/format-date';
 import { useLocale } from '../../hooks/use-locale';
 import type { CsvPreview } from '../../services/csv/load-csv-preview';
 import { StatAmountRow } from './stat-amount-row';
@@ -29,8 +29,7 @@ export function PreviewRowsSection({ project, preview }: PreviewRowsSectionProps
           <View key={rowNumber} style={styles.row}>
             <SplitRow>
               <AppText variant="label">
-                {formatDate(at, locale)}
-                {hasTime && `, ${formatTime(at, locale)}`}
+                {hasTime ? formatDateTime(at, locale) : formatDate(at, locale)}
               </AppText>
               <Caption>Row {rowNumber}</Caption>
             </SplitRow>

@@ -6,8 +6,8 @@ import { Button } from '../../components/button';
 import { Caption } from '../../components/caption';
 import { SplitRow } from '../../components/row';
 import { spacing } from '../../components/theme';
-import { hasWholeDays, type LocalDateTime } from '../../domain/local-date-time';
-import { calculateWeekProgress } from '../../domain/pace';
+import { hasWholeDays } from '../../domain/local-date-time';
+import type { WeekProgress } from '../../domain/pace';
 import { findSlot, type Slot } from '../../domain/slot';
 import { formatWeekdayTime, formatWeekRange } from '../../formatting/format-date';
 import { useCurrentTime } from '../../hooks/use-current-time';
@@ -17,16 +17,17 @@ import type { Dashboard } from '../../services/load-dashboard';
 const MIN_TEXT_WIDTH = 160;
 
 export function WeekHeading({ dashboard }: { dashboard: Dashboard }): ReactNode {
-  const { week, slots, paceDeadline } = dashboard;
+  const { week, slots, progress, paceDeadline } = dashboard;
   const now = useCurrentTime();
   const locale = useLocale();
   const { fontScale } = useWindowDimensions();
+  const today = findSlot(slots, now);
 
   return (
     <SplitRow>
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="label">{formatWeekRange(week, now, locale)}</AppText>
-        <Caption>{formatDayProgress(slots, now)}</Caption>
+        {progress && today && <Caption>{formatDayProgress(progress, today)}</Caption>}
         {paceDeadline !== null && (
           <Caption>Today’s need is due by {formatWeekdayTime(paceDeadline, locale)}</Caption>
         )}
@@ -40,10 +41,9 @@ export function WeekHeading({ dashboard }: { dashboard: Dashboard }): ReactNode 
   );
 }
 
-function formatDayProgress(slots: Slot[], now: LocalDateTime): string {
-  const { startedWorkingSlotCount, workingSlotCount } = calculateWeekProgress(slots, now);
-  const today = findSlot(slots, now);
-  if (!today || today.isWorking) {
+function formatDayProgress(progress: WeekProgress, today: Slot): string {
+  const { startedWorkingSlotCount, workingSlotCount } = progress;
+  if (today.isWorking) {
     return `Working day ${startedWorkingSlotCount} of ${workingSlotCount}`;
   }
 

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { AmountField } from '../../components/amount-field';
@@ -83,36 +83,24 @@ function StatOptionFields({ form: { control }, index }: StatFieldsProps): ReactN
 
   return (
     <Grid>
-      <GridCell>
-        <Field label="Unit">
-          <RadioGroup
-            label="Unit"
-            options={KIND_OPTIONS}
-            value={kind.value}
-            onChange={handleKindChange}
-          />
-        </Field>
-      </GridCell>
-      <GridCell>
-        <Field label="Decimals">
-          <RadioGroup
-            label="Decimals"
-            options={DECIMALS_OPTIONS}
-            value={decimals.value}
-            onChange={decimals.onChange}
-          />
-        </Field>
-      </GridCell>
-      <GridCell>
-        <Field label="Aim for">
-          <RadioGroup
-            label="Aim for"
-            options={QUOTA_KIND_OPTIONS}
-            value={quotaKind.value}
-            onChange={quotaKind.onChange}
-          />
-        </Field>
-      </GridCell>
+      <RadioCell
+        label="Unit"
+        options={KIND_OPTIONS}
+        value={kind.value}
+        onChange={handleKindChange}
+      />
+      <RadioCell
+        label="Decimals"
+        options={DECIMALS_OPTIONS}
+        value={decimals.value}
+        onChange={decimals.onChange}
+      />
+      <RadioCell
+        label="Aim for"
+        options={QUOTA_KIND_OPTIONS}
+        value={quotaKind.value}
+        onChange={quotaKind.onChange}
+      />
       <GridCell>
         <AmountField
           control={control}
@@ -123,6 +111,16 @@ function StatOptionFields({ form: { control }, index }: StatFieldsProps): ReactN
         />
       </GridCell>
     </Grid>
+  );
+}
+
+function RadioCell<Value>(props: ComponentProps<typeof RadioGroup<Value>>): ReactNode {
+  return (
+    <GridCell>
+      <Field label={props.label}>
+        <RadioGroup {...props} />
+      </Field>
+    </GridCell>
   );
 }
 

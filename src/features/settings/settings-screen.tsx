@@ -10,7 +10,7 @@ import { Screen } from '../../components/screen';
 import { SectionTitle } from '../../components/section-title';
 import { RETAINED_BACKUP_COUNTS, type BackupFile } from '../../domain/backup/backup-file';
 import type { LocalDateTime } from '../../domain/local-date-time';
-import { formatBackupTime } from '../../formatting/format-backup';
+import { formatDateTime } from '../../formatting/format-date';
 import { useBackupExport } from '../../hooks/use-backup-export';
 import { useBackupImport } from '../../hooks/use-backup-import';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
@@ -71,7 +71,7 @@ export function SettingsScreen(): ReactNode {
 
 function TimeRow({ label, time }: { label: string; time: LocalDateTime | null }): ReactNode {
   const locale = useLocale();
-  const timeText = time === null ? 'Never' : formatBackupTime(time, locale);
+  const timeText = time === null ? 'Never' : formatDateTime(time, locale);
   return (
     <View accessible aria-label={`${label}: ${timeText}`}>
       <AppText variant="label" color="secondaryText">
